@@ -1,0 +1,20 @@
+import { StyleSheet, useColorScheme } from 'react-native';
+
+import { darkColors, lightColors, type Colors } from './colors';
+
+/** Returns the palette for the phone's current appearance. */
+export function useColors(): Colors {
+  return useColorScheme() === 'dark' ? darkColors : lightColors;
+}
+
+/** Builds a style sheet once per palette, and returns a hook that selects the current one. */
+export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const lightStyles = StyleSheet.create(buildStyles(lightColors));
+  const darkStyles = StyleSheet.create(buildStyles(darkColors));
+
+  return function useStyles() {
+    return useColorScheme() === 'dark' ? darkStyles : lightStyles;
+  };
+}
