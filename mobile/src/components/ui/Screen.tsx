@@ -1,0 +1,24 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles } from '../../theme';
+
+/** The root of every screen: the background, clear of the status bar and display cutouts. */
+export function Screen({ children, testID }: PropsWithChildren<{ testID?: string }>) {
+  const styles = useStyles();
+  const { top, left, right } = useSafeAreaInsets();
+
+  return (
+    <View
+      style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+      testID={testID}
+    >
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+}));

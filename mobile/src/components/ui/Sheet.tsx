@@ -1,0 +1,143 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { Keyboard, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBackHandler } from '../../hooks/useBackHandler';
+import { useTranslation } from '../../locales';
+import { createStyles, radius, sizes, spacing, springs } from '../../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
+import { SheetLayout } from './SheetLayout';
+
+type Props = PropsWithChildren<{
+  title: string;
+  subtitle?: string;
+  /** Must unmount the sheet. */
+  onClose: () => void;
+  /** Defaults to "Cancel". */
+  closeLabel?: string;
+  /** Pinned below the scrolling body and above the keyboard. */
+  footer?: ReactNode;
+  /** Asks before closing, so that typed text is not lost. */
+  isDirty?: boolean;
+  /** Takes the full height instead of fitting the body, for a list that a search filters. */
+  isFullHeight?: boolean;
+}>;
+
+/** A bottom sheet that is open while it is mounted: `{isEditing && <Sheet … />}`. */
+export function Sheet({
+  onClose,
+  footer,
+  isDirty = false,
+  isFullHeight = false,
+  ...layoutProps
+}: Props) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
+
+  const requestClose = () => (isDirty ? setIsAskingToDiscard(true) : onClose());
+  useBackHandler(requestClose);
+
+  // The modal outlives this component by its closing animation. The ref is null by then, so a
+  // late event cannot close a sheet that opened in the meantime.
+  const handlersRef = useRef<{ onClose: () => void; requestClose: () => void }>(null);
+  useEffect(() => {
+    handlersRef.current = { onClose, requestClose };
+    return () => {
+      handlersRef.current = null;
+    };
+  });
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    return () => Keyboard.dismiss();
+  }, []);
+
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        accessible={false}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        pressBehavior={0}
+        onPress={() => handlersRef.current?.requestClose()}
+      />
+    ),
+    [],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      stackBehavior="push"
+      topInset={top + spacing.sm}
+      snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
+      enableDynamicSizing={!isFullHeight}
+      enablePanDownToClose={!isDirty}
+      keyboardBlurBehavior="restore"
+      animationConfigs={springs.standard}
+      backdropComponent={renderBackdrop}
+      handleComponent={null}
+      backgroundStyle={styles.background}
+      style={{ marginHorizontal: Math.max((width - sizes.maxContentWidth) / 2, 0) }}
+      onDismiss={() => handlersRef.current?.onClose()}
+    >
+      <SheetLayout
+        {...layoutProps}
+        onClose={requestClose}
+        footer={
+          isAskingToDiscard ? (
+            <DiscardQuestion onDiscard={onClose} onKeep={() => setIsAskingToDiscard(false)} />
+          ) : (
+            footer
+          )
+        }
+      />
+    </BottomSheetModal>
+  );
+}
+
+function DiscardQuestion({ onDiscard, onKeep }: { onDiscard: () => void; onKeep: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <AppText variant="bodyStrong" align="center" role="alert" aria-live="assertive">
+        {t('common.discard.question')}
+      </AppText>
+      <ButtonRow>
+        <Button variant="dangerSoft" label={t('common.discard.confirm')} onPress={onDiscard} />
+        <Button label={t('common.discard.keep')} onPress={onKeep} />
+      </ButtonRow>
+    </>
+  );
+}
+
+const FULL_HEIGHT = ['100%'];
+
+const useStyles = createStyles((colors) => ({
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+}));

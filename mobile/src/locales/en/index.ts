@@ -1,0 +1,39 @@
+import { assign } from './assign';
+import { auth } from './auth';
+import { building } from './building';
+import { common } from './common';
+import { errors } from './errors';
+import { history } from './history';
+import { hostel } from './hostel';
+import { inbox } from './inbox';
+import { liveBoard } from './liveBoard';
+import { maintenance } from './maintenance';
+import { myRooms } from './myRooms';
+import { notes } from './notes';
+import { requests } from './requests';
+import { roomDetail } from './roomDetail';
+import { settings } from './settings';
+import { sync } from './sync';
+import { team } from './team';
+import { today } from './today';
+
+export const en = {
+  assign,
+  auth,
+  building,
+  common,
+  errors,
+  history,
+  hostel,
+  inbox,
+  liveBoard,
+  maintenance,
+  myRooms,
+  notes,
+  requests,
+  roomDetail,
+  settings,
+  sync,
+  team,
+  today,
+};

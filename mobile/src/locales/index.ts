@@ -1,0 +1,6 @@
+export * from './dates';
+export * from './languages';
+export * from './translate';
+export * from './translateError';
+export * from './TranslationProvider';
+export * from './types';

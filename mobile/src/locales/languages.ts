@@ -1,0 +1,21 @@
+import { getLocales } from 'expo-localization';
+
+export const LANGUAGES = ['en', 'it', 'es'] as const;
+
+export type Language = (typeof LANGUAGES)[number];
+
+/** Each language is listed under its own name, so that anyone can find theirs. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  it: 'Italiano',
+  es: 'Español',
+};
+
+/** Returns the first of the phone's preferred languages that the app supports, or English. */
+export function getDeviceLanguage(): Language {
+  for (const { languageCode } of getLocales()) {
+    const language = LANGUAGES.find((candidate) => candidate === languageCode);
+    if (language) return language;
+  }
+  return 'en';
+}

@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '../../components/ui';
+
+export function HistoryScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="History" />
+    </Screen>
+  );
+}

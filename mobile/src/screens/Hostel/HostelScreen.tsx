@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '../../components/ui';
+
+export function HostelScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="Hostel" />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '../../components/ui';
+
+export function LiveBoardScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="LiveBoard" />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '../../components/ui';
+
+export function MaintenanceScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="Maintenance" />
+    </Screen>
+  );
+}

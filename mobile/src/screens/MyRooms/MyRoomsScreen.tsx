@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '../../components/ui';
+
+export function MyRoomsScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="MyRooms" />
+    </Screen>
+  );
+}

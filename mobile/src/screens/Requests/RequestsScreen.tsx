@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '../../components/ui';
+
+export function RequestsScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="Requests" />
+    </Screen>
+  );
+}

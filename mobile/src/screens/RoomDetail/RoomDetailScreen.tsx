@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '../../components/ui';
+
+export function RoomDetailScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="RoomDetail" />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '../../components/ui';
+
+export function SetCheckOutsScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="SetCheckOuts" />
+    </Screen>
+  );
+}

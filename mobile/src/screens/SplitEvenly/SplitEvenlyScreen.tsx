@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '../../components/ui';
+
+export function SplitEvenlyScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="SplitEvenly" />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '../../components/ui';
+
+export function TodayScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="Today" />
+    </Screen>
+  );
+}
