@@ -5,7 +5,15 @@ import type { Translate } from './types';
 
 const apiErrorSchema = z.object({
   errorCode: z.string(),
-  details: z.record(z.string(), z.unknown()).optional(),
+  details: z
+    .object({
+      field: z.string(),
+      fieldErrors: z.record(z.string(), z.string()),
+      limitName: z.string(),
+      maximum: z.number(),
+    })
+    .partial()
+    .optional(),
 });
 
 function isKeyOf<Table extends object>(table: Table, key: PropertyKey): key is keyof Table {
@@ -14,12 +22,19 @@ function isKeyOf<Table extends object>(table: Table, key: PropertyKey): key is k
 
 /** Returns the user-facing text for any thrown value. */
 export function translateError(t: Translate, error: unknown): string {
-  const errorCode = apiErrorSchema.safeParse(error).data?.errorCode ?? '';
-  return isKeyOf(errors.codes, errorCode) ? t(`errors.codes.${errorCode}`) : t('errors.unknown');
+  const { errorCode = '', details = {} } = apiErrorSchema.safeParse(error).data ?? {};
+  const { limitName = '', maximum = 0 } = details;
+
+  if (isKeyOf(errors.limits, limitName)) return t(`errors.limits.${limitName}`, { maximum });
+  if (isKeyOf(errors.codes, errorCode)) return t(`errors.codes.${errorCode}`, { maximum });
+  return t('errors.unknown');
 }
 
 /** Returns the user-facing text for each request field that the API refused. */
 export function translateFieldErrors(t: Translate, error: unknown): Record<string, string> {
-  const fields = apiErrorSchema.safeParse(error).data?.details?.fields ?? {};
-  return Object.fromEntries(Object.keys(fields).map((name) => [name, t('errors.fields.invalid')]));
+  const { field, fieldErrors = {} } = apiErrorSchema.safeParse(error).data?.details ?? {};
+  if (field) return { [field]: translateError(t, error) };
+  return Object.fromEntries(
+    Object.keys(fieldErrors).map((name) => [name, t('errors.fields.invalid')]),
+  );
 }

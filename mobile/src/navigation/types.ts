@@ -48,7 +48,6 @@ export type TabScreenProps<Route extends keyof ManagerTabParamList> = CompositeS
 
 declare global {
   // React Navigation reads this namespace to type useNavigation().
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends RootStackParamList {}
