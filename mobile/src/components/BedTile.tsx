@@ -60,8 +60,13 @@ export const BedTile = memo(function BedTile({
           </AppText>
         </View>
       )}
-      <AppText variant="caption" color={color} align="center" style={styles.text}>
-        {caption}
+      <AppText
+        variant="caption"
+        color={color}
+        align={isCompact ? undefined : 'center'}
+        style={styles.text}
+      >
+        {preventHyphenBreak(caption)}
       </AppText>
       {isSelected && <SelectionRing />}
     </>
@@ -101,6 +106,11 @@ export const BedTile = memo(function BedTile({
   );
 });
 
+/** Keeps "check-in" and "check-out" on one line, with a non-breaking hyphen. */
+function preventHyphenBreak(caption: string): string {
+  return caption.replace(/(check)-/i, '$1\u2011');
+}
+
 function SelectionRing() {
   const styles = useStyles();
   return (
@@ -125,12 +135,11 @@ const useStyles = createStyles((colors) => ({
   compactTile: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.xxs,
-    width: 132,
+    width: 136,
     minHeight: sizes.control,
-    paddingLeft: BED_HEAD_LENGTH + spacing.sm,
-    paddingRight: spacing.xs,
+    paddingLeft: BED_HEAD_LENGTH + spacing.lg,
+    paddingRight: spacing.xxs,
   },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: 3, maxWidth: '100%' },
   text: { flexShrink: 1 },

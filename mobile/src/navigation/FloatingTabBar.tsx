@@ -78,7 +78,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    minWidth: sizes.touchTarget,
+    minWidth: sizes.control,
     paddingHorizontal: spacing.xxs,
     borderRadius: radius.pill,
   },

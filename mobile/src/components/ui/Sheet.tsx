@@ -75,6 +75,7 @@ export function Sheet({
       <BottomSheetBackdrop
         {...backdropProps}
         accessible={false}
+        opacity={0.4}
         appearsOnIndex={0}
         disappearsOnIndex={-1}
         pressBehavior={0}
