@@ -1,0 +1,1 @@
+"""The development entry: local defaults, stand-ins, demo data and test logins."""

@@ -1,0 +1,4 @@
+from dev.wsgi import app
+from topsheet.tasks import get_celery
+
+celery = get_celery(app)

@@ -1,0 +1,4 @@
+from dev.config import load_dev_config
+from topsheet.app import create_app
+
+app = create_app(load_dev_config())

@@ -1,0 +1,41 @@
+"""Settings, read from environment variables."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass
+from pathlib import Path
+
+from sqlalchemy import URL, make_url
+
+REQUIRED_VARIABLES = ("DATABASE_URL", "REDIS_URL", "SECRET_KEY", "MEDIA_DIRECTORY")
+MIN_SECRET_KEY_LENGTH = 32
+
+# A Redis server that hangs must not hang the requests that publish to it.
+REDIS_TIMEOUT_OPTIONS = {"socket_timeout": 0.5, "socket_connect_timeout": 0.5}
+
+
+@dataclass(frozen=True)
+class Config:
+    database_url: URL
+    redis_url: str
+    redis_namespace: str
+    secret_key: str
+    media_directory: Path
+    trusted_proxy_count: int
+
+
+def load_config(environment: Mapping[str, str]) -> Config:
+    """Build the settings, or exit with a message that names the missing or invalid variable."""
+    missing_names = [name for name in REQUIRED_VARIABLES if not environment.get(name)]
+    if missing_names:
+        raise SystemExit(f"Missing environment variables: {', '.join(missing_names)}.")
+    if len(environment["SECRET_KEY"]) < MIN_SECRET_KEY_LENGTH:
+        raise SystemExit(f"SECRET_KEY must have at least {MIN_SECRET_KEY_LENGTH} characters.")
+
+    return Config(
+        database_url=make_url(environment["DATABASE_URL"]).set(drivername="postgresql+psycopg"),
+        redis_url=environment["REDIS_URL"],
+        redis_namespace=environment.get("REDIS_NAMESPACE", "topsheet"),
+        secret_key=environment["SECRET_KEY"],
+        media_directory=Path(environment["MEDIA_DIRECTORY"]).resolve(),
+        trusted_proxy_count=int(environment.get("TRUSTED_PROXY_COUNT", "0")),
+    )

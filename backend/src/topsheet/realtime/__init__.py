@@ -1,0 +1,1 @@
+"""Socket authentication and event publishing."""

@@ -1,0 +1,48 @@
+from marshmallow import fields
+
+from topsheet.models import Language, Plan, Role
+from topsheet.schemas.base import ResponseSchema, Schema
+from topsheet.schemas.fields import Choice, Name, TimeZone
+
+
+class HostelSchema(ResponseSchema):
+    id = fields.UUID()
+    code = fields.String()
+    name = fields.String()
+    plan = Choice(Plan)
+    default_language = Choice(Language)
+    time_zone = fields.String()
+    deletion_requested_at = fields.DateTime(allow_none=True)
+
+
+class PersonSchema(ResponseSchema):
+    """A user as colleagues see them."""
+
+    id = fields.UUID()
+    role = Choice(Role)
+    display_name = fields.String()
+    active = fields.Boolean()
+
+
+class UserSchema(PersonSchema):
+    username = fields.String(allow_none=True)
+    email = fields.String(allow_none=True)
+    language = Choice(Language, allow_none=True)
+    must_change = fields.Boolean(attribute="credential.must_change")
+
+
+class AccountSchema(ResponseSchema):
+    user = fields.Nested(UserSchema)
+    hostel = fields.Nested(HostelSchema, attribute="user.hostel")
+    must_change = fields.Boolean(attribute="user.credential.must_change")
+
+
+class ProfileUpdateSchema(Schema):
+    display_name = Name()
+    language = Choice(Language, allow_none=True)
+
+
+class HostelUpdateSchema(Schema):
+    name = Name()
+    default_language = Choice(Language)
+    time_zone = TimeZone()

@@ -1,0 +1,1 @@
+"""Business rules, as typed functions that know nothing of HTTP requests."""

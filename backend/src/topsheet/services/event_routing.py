@@ -1,0 +1,80 @@
+"""Turns the changes of a write into payloads, each with the sessions that may receive it."""
+
+from collections import defaultdict
+from collections.abc import Mapping, Sequence
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import select
+
+from topsheet.extensions import db
+from topsheet.models import Bed, Role, User, UserSession
+from topsheet.schemas.bed_write import BedUpdateSchema
+from topsheet.schemas.event import ChangeEventSchema, EventName
+from topsheet.services.holdings import load_holdings
+from topsheet.services.hostel_write import ChangeEvent, HostelWrite
+from topsheet.services.visibility import get_visibility
+
+bed_update_schema = BedUpdateSchema()
+change_event_schema = ChangeEventSchema()
+
+
+class Listener(NamedTuple):
+    session_id: UUID
+    user_id: UUID
+    role: Role
+
+
+class RoutedEvent(NamedTuple):
+    name: EventName
+    payload: Mapping[str, object]
+    session_ids: list[UUID]
+
+
+def route_events(write: HostelWrite) -> list[RoutedEvent]:
+    if not write.changed_beds and not write.events:
+        return []
+    listeners = _load_listeners(write)
+    return [
+        *_route_bed_updates(write, listeners),
+        *(_route_change_event(write, event, listeners) for event in write.events),
+    ]
+
+
+def _load_listeners(write: HostelWrite) -> list[Listener]:
+    """Recipients come from the database, so a revoked session's socket receives nothing."""
+    rows = db.session.execute(
+        select(UserSession.id, User.id, User.role)
+        .join(UserSession.user)
+        .where(UserSession.hostel_id == write.hostel.id, UserSession.expires_at > write.now)
+    )
+    return [Listener(*row) for row in rows]
+
+
+def _route_change_event(
+    write: HostelWrite, event: ChangeEvent, listeners: Sequence[Listener]
+) -> RoutedEvent:
+    session_ids = [
+        listener.session_id
+        for listener in listeners
+        if listener.role in event.roles or listener.user_id in event.user_ids
+    ]
+    payload = change_event_schema.dump({"revision": write.revision, "subject_id": event.subject_id})
+    return RoutedEvent(event.name, payload, session_ids)
+
+
+def _route_bed_updates(write: HostelWrite, listeners: Sequence[Listener]) -> list[RoutedEvent]:
+    if not write.changed_beds:
+        return []
+    holdings = load_holdings(write.hostel, [bed.id for bed in write.changed_beds])
+    session_ids_by_beds: dict[tuple[Bed, ...], list[UUID]] = defaultdict(list)
+    for listener in listeners:
+        visibility = get_visibility(listener.user_id, listener.role, holdings)
+        if beds := visibility.filter_beds(write.changed_beds):
+            session_ids_by_beds[tuple(beds)].append(listener.session_id)
+
+    update = {"date": write.hostel.board_date, "revision": write.revision}
+    return [
+        RoutedEvent(EventName.BED_UPDATED, bed_update_schema.dump({**update, "beds": beds}), ids)
+        for beds, ids in session_ids_by_beds.items()
+    ]

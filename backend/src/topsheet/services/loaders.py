@@ -1,0 +1,48 @@
+"""Every id that a request names loads through these functions, which scope it to one hostel."""
+
+from collections.abc import Collection
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import Select, func, select
+
+from topsheet.errors import ApiError, ErrorCode
+from topsheet.extensions import db
+from topsheet.models import ArchivableRecord, Hostel, HostelRecord
+
+RecordT = TypeVar("RecordT", bound=HostelRecord)
+
+
+def select_records(
+    model: type[RecordT], hostel: Hostel, *, include_archived: bool = False
+) -> Select[RecordT]:
+    statement = select(model).where(model.hostel_id == hostel.id)
+    if issubclass(model, ArchivableRecord) and not include_archived:
+        return statement.where(model.archived_at.is_(None))
+    return statement
+
+
+def load_records(
+    model: type[RecordT], hostel: Hostel, ids: Collection[UUID], *, include_archived: bool = False
+) -> dict[UUID, RecordT]:
+    """Load the rows with `ids`. An unknown id and another hostel's id are the same 404."""
+    statement = select_records(model, hostel, include_archived=include_archived)
+    rows = db.session.scalars(
+        # A row that was read before the hostel's lock was taken may have changed since.
+        statement.where(model.id.in_(ids)).execution_options(populate_existing=True)
+    )
+    records = {record.id: record for record in rows}
+    for record_id in ids:
+        if record_id not in records:
+            raise ApiError(404, ErrorCode.NOT_FOUND, f"{model.__name__} {record_id} not found.")
+    return records
+
+
+def load_record(
+    model: type[RecordT], hostel: Hostel, record_id: UUID, *, include_archived: bool = False
+) -> RecordT:
+    return load_records(model, hostel, [record_id], include_archived=include_archived)[record_id]
+
+
+def count_rows(statement: Select[RecordT]) -> int:
+    return db.session.execute(select(func.count()).select_from(statement.subquery())).scalar_one()
