@@ -1,0 +1,11 @@
+import { countWaitingChanges, type PendingWrite } from '../domain/pendingWrite';
+import { useWriteQueueStore } from '../stores/writeQueueStore';
+
+/** The signed-in user's queued, draft and rejected writes, oldest first. */
+export function usePendingWrites(): PendingWrite[] {
+  return useWriteQueueStore((state) => state.writes);
+}
+
+export function useWaitingWriteCount(): number {
+  return useWriteQueueStore((state) => countWaitingChanges(state.writes));
+}

@@ -1,0 +1,9 @@
+import { netInfoMonitor } from './netInfoMonitor';
+import { secureTokenStorage } from './secureTokenStorage';
+import type { Services } from './types';
+
+export const nativeServices: Services = {
+  apiUrl: process.env.EXPO_PUBLIC_API_URL ?? '',
+  tokenStorage: secureTokenStorage,
+  network: netInfoMonitor,
+};

@@ -1,0 +1,171 @@
+import { z } from 'zod';
+import { create } from 'zustand';
+
+import { fetchAccount, updateProfile } from '../api/account';
+import type { ApiErrorCode } from '../api/ApiError';
+import * as authApi from '../api/auth';
+import { getTokens, saveTokens, setTokens, toStoredTokens } from '../api/credentials';
+import { queryClient } from '../api/queryClient';
+import type { Account, Language, Schemas, Session } from '../api/types';
+import { countWaitingChanges } from '../domain/pendingWrite';
+import { getServices } from '../services/registry';
+import { restoreBoard, useBoardStore } from './boardStore';
+import { rememberLogin, removeRecentLogin, restoreDevice } from './deviceStore';
+import { addNotice, useNoticeStore } from './noticeStore';
+import { getUserKey, ignoreStorageError, readValue, removeValues, writeValue } from './storage';
+import { removeWrite, restoreWriteQueue, useWriteQueueStore } from './writeQueueStore';
+
+interface StoredAccount {
+  account: Account | null;
+  /** Whether `account.user.language` holds a choice that the server has yet to receive. */
+  isLanguageUnsent: boolean;
+}
+
+interface SessionState extends StoredAccount {
+  isRestored: boolean;
+  /** The password just used to sign in, in memory only, so the forced change need not ask again. */
+  temporaryPassword: string | null;
+}
+
+const storedAccountShape = z.object({
+  account: z.object({
+    user: z.object({ id: z.string(), role: z.string(), displayName: z.string() }),
+    hostel: z.object({ defaultLanguage: z.string(), timeZone: z.string() }),
+  }),
+});
+
+export const useSessionStore = create<SessionState>(() => ({
+  isRestored: false,
+  account: null,
+  isLanguageUnsent: false,
+  temporaryPassword: null,
+}));
+
+const { getState, setState } = useSessionStore;
+
+function saveAccount(account: Account, isLanguageUnsent: boolean): void {
+  const stored: StoredAccount = { account, isLanguageUnsent };
+  writeValue(getUserKey(account.user.id, 'account'), stored).catch(ignoreStorageError);
+  setState(stored);
+}
+
+function withLanguage(account: Account, language: Language | null): Account {
+  return { ...account, user: { ...account.user, language } };
+}
+
+/** Takes a newer copy of the signed-in account. Ignores any other account. */
+export function setAccount(account: Account): void {
+  const { account: current, isLanguageUnsent } = getState();
+  if (current?.user.id !== account.user.id) return;
+  const language = isLanguageUnsent ? current.user.language : account.user.language;
+  saveAccount(withLanguage(account, language), isLanguageUnsent);
+}
+
+/** Fetches the account, after sending a language that was chosen offline. */
+export async function refreshAccount(): Promise<void> {
+  const { account, isLanguageUnsent } = getState();
+  if (!account || !isLanguageUnsent || account.mustChange) return setAccount(await fetchAccount());
+  const updated = await updateProfile({ language: account.user.language });
+  if (getState().account?.user.language === updated.user.language) {
+    setState({ isLanguageUnsent: false });
+  }
+  setAccount(updated);
+}
+
+/** Applies `language` at once. The poll sends it again if this request fails. */
+export function setUserLanguage(account: Account, language: Language | null): void {
+  saveAccount(withLanguage(account, language), true);
+  refreshAccount().catch(() => undefined);
+}
+
+async function restoreUserData(userId: string): Promise<void> {
+  await restoreWriteQueue(userId);
+  await restoreBoard(userId);
+}
+
+/** Resumes the stored session without the network. */
+export async function restoreSession(): Promise<void> {
+  await restoreDevice();
+  const tokens = await getServices().tokenStorage.load().catch(ignoreStorageError);
+  // On iOS the tokens outlive a reinstall and the account does not, so both are required.
+  const stored =
+    tokens &&
+    (await readValue<StoredAccount>(getUserKey(tokens.userId, 'account'), storedAccountShape).catch(
+      ignoreStorageError,
+    ));
+  if (tokens && stored) {
+    await restoreUserData(tokens.userId);
+    setTokens(tokens);
+  }
+  setState({ ...stored, isRestored: true });
+}
+
+export async function startSession(session: Session, password?: string): Promise<void> {
+  const { user, hostel, mustChange } = session;
+  const tokens = toStoredTokens(session);
+  await saveTokens(tokens);
+  await restoreUserData(user.id);
+  setTokens(tokens);
+  rememberLogin(session);
+  setState({ temporaryPassword: mustChange ? (password ?? null) : null });
+  saveAccount({ user, hostel, mustChange }, false);
+}
+
+export async function signUp(body: Schemas['SignUp']): Promise<void> {
+  await startSession(await authApi.signUp(body));
+}
+
+export async function signInManager(body: Schemas['ManagerSignIn']): Promise<void> {
+  await startSession(await authApi.signInManager(body), body.password);
+}
+
+export async function signInHousekeeper(body: Schemas['HousekeeperSignIn']): Promise<void> {
+  await startSession(await authApi.signInHousekeeper(body), body.password);
+}
+
+export async function changePassword(body: Schemas['PasswordChange']): Promise<void> {
+  setAccount(await authApi.changePassword(body));
+  setState({ temporaryPassword: null });
+}
+
+/** Removes everything of the user from memory, and all but their writes from storage. */
+async function closeSession(userId: string): Promise<void> {
+  setTokens(null);
+  setState({ ...useSessionStore.getInitialState(), isRestored: true });
+  useBoardStore.setState(useBoardStore.getInitialState());
+  useWriteQueueStore.setState(useWriteQueueStore.getInitialState());
+  useNoticeStore.setState(useNoticeStore.getInitialState());
+  queryClient.clear();
+  await Promise.all([
+    getServices().tokenStorage.clear(),
+    removeValues(getUserKey(userId, 'account')),
+    removeValues(getUserKey(userId, 'board/')),
+  ]).catch(ignoreStorageError);
+}
+
+/** Works offline, and keeps the pending writes for the user's next sign-in. */
+export async function signOut(): Promise<void> {
+  const tokens = getTokens();
+  if (!tokens) return;
+  // The phone forgets the tokens whether or not the server can be told.
+  authApi.revokeSession(tokens.refreshToken).catch(() => undefined);
+  await closeSession(tokens.userId);
+}
+
+/** Signs out because the server refused the session with `errorCode`, and tells the user. */
+export async function endSession(errorCode: ApiErrorCode): Promise<void> {
+  const userId = getState().account?.user.id;
+  if (!userId) return;
+  const { writes } = useWriteQueueStore.getState();
+  const isErased = errorCode === 'account_erased';
+  if (isErased) {
+    writes.forEach((write) => removeWrite(write.id));
+    removeRecentLogin(userId);
+  }
+  await closeSession(userId);
+  addNotice(
+    isErased
+      ? { kind: 'accountErased' }
+      : { kind: 'sessionEnded', waitingChangeCount: countWaitingChanges(writes) },
+  );
+}

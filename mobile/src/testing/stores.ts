@@ -1,0 +1,66 @@
+import type { StoreApi } from 'zustand';
+
+import { setTokens } from '../api/credentials';
+import { queryClient } from '../api/queryClient';
+import type { Account, BedChange, Board } from '../api/types';
+import { mergeFetchedBoard } from '../domain/mergeBoard';
+import { setServices } from '../services/registry';
+import type { Services } from '../services/types';
+import { updateIsEarlierDay, useBoardStore } from '../stores/boardStore';
+import { useConnectionStore } from '../stores/connectionStore';
+import { useDeviceStore } from '../stores/deviceStore';
+import { useNoticeStore } from '../stores/noticeStore';
+import { useSessionStore } from '../stores/sessionStore';
+import { useWriteQueueStore } from '../stores/writeQueueStore';
+import { buildAccount } from './builders';
+import { createTestServices } from './services';
+import { stubApi } from './stubApi';
+
+// The garbage collection timers of unused queries would keep Jest from exiting.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
+function resetStore<State>(store: StoreApi<State>): void {
+  store.setState(store.getInitialState());
+}
+
+/** Clears what the app holds in memory, as the end of its process does. Storage is untouched. */
+export function resetStores(): void {
+  setTokens(null);
+  resetStore(useSessionStore);
+  resetStore(useBoardStore);
+  resetStore(useWriteQueueStore);
+  resetStore(useConnectionStore);
+  resetStore(useDeviceStore);
+  resetStore(useNoticeStore);
+  queryClient.clear();
+}
+
+interface StoreSeed {
+  /** A manager by default. Null is signed out. */
+  account?: Account | null;
+  board?: Board | null;
+  services?: Partial<Services>;
+}
+
+/** Prepares the stores for a screen test. No sync runs, and no route answers until `stubApi`. */
+export function seedStores({ account = buildAccount(), board, services }: StoreSeed = {}): void {
+  resetStores();
+  setServices(createTestServices(services));
+  stubApi({});
+  useSessionStore.setState({ isRestored: true, account });
+  if (!account) return;
+  const userId = account.user.id;
+  setTokens({ userId, accessToken: 'access-token', refreshToken: 'refresh-token' });
+  useWriteQueueStore.setState({ authorId: userId });
+  if (board) useBoardStore.setState({ board: mergeFetchedBoard(null, board) });
+  updateIsEarlierDay();
+}
+
+export function getQueuedBedChanges(): BedChange[] {
+  const { writes } = useWriteQueueStore.getState();
+  return writes.flatMap((write) => (write.kind === 'beds' ? write.changes : []));
+}
