@@ -1,9 +1,7 @@
+import type { BedState, CleanStatus } from '../api/types';
 import type { Translate } from '../locales';
 import type { Tone } from '../theme';
 import type { IconName } from './ui';
-
-export type BedState = 'stayOver' | 'toClean' | 'lateCheckout' | 'earlyCheckin';
-export type CleanStatus = 'pending' | 'clean';
 
 /** The color and the icon of each state, wherever the state is shown. */
 export const BED_STATE_APPEARANCE: Record<BedState, { tone: Tone; icon: IconName }> = {

@@ -1,3 +1,4 @@
 export * from './fields';
+export * from './inputProps';
 export * from './useSubmit';
 export * from './useZodForm';

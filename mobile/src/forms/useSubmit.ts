@@ -5,11 +5,13 @@ import { translateError, translateFieldErrors, useTranslation } from '../locales
 
 /**
  * Returns the submit handler of `form`, which ignores calls while `save` runs. If `save` throws,
- * the input stays, and the error appears beside its field or, without one, in `<FormError>`.
+ * the input stays, and the error appears beside its field or, without one, in `<FormError>`,
+ * worded by `getErrorMessage` if given.
  */
 export function useSubmit<Input extends FieldValues, Output>(
   form: UseFormReturn<Input, unknown, Output>,
   save: (values: Output) => unknown,
+  getErrorMessage?: (error: unknown) => string,
 ): () => Promise<void> {
   const { t } = useTranslation();
   const isSavingRef = useRef(false);
@@ -19,7 +21,8 @@ export function useSubmit<Input extends FieldValues, Output>(
       ([name]) => name in form.getValues(),
     );
     for (const [name, message] of fieldErrors) form.setError(name as Path<Input>, { message });
-    if (fieldErrors.length === 0) form.setError('root', { message: translateError(t, error) });
+    if (fieldErrors.length > 0) return;
+    form.setError('root', { message: getErrorMessage?.(error) ?? translateError(t, error) });
   }
 
   async function saveValues(values: Output) {

@@ -1,5 +1,6 @@
 export * from './dates';
 export * from './languages';
+export * from './timeZone';
 export * from './translate';
 export * from './translateError';
 export * from './TranslationProvider';

@@ -1,8 +1,10 @@
 import { getLocales } from 'expo-localization';
 
-export const LANGUAGES = ['en', 'it', 'es'] as const;
+import type { Language } from '../api/types';
 
-export type Language = (typeof LANGUAGES)[number];
+export type { Language };
+
+export const LANGUAGES: readonly Language[] = ['en', 'it', 'es'];
 
 /** Each language is listed under its own name, so that anyone can find theirs. */
 export const LANGUAGE_NAMES: Record<Language, string> = {

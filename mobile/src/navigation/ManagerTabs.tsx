@@ -12,6 +12,7 @@ import { RequestsScreen } from '../screens/Requests/RequestsScreen';
 import { TodayScreen } from '../screens/Today/TodayScreen';
 import { FloatingTabBar } from './FloatingTabBar';
 import type { ManagerTabParamList } from './types';
+import { useOpenEmptyBuilding } from './useOpenEmptyBuilding';
 
 const Tab = createBottomTabNavigator<ManagerTabParamList>();
 
@@ -36,6 +37,7 @@ function getTabOptions(
 
 export function ManagerTabs() {
   const { t } = useTranslation();
+  useOpenEmptyBuilding();
 
   return (
     <Tab.Navigator

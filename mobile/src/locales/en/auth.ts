@@ -1,1 +1,60 @@
-export const auth = {};
+export const auth = {
+  signIn: 'Sign in',
+  email: 'E-mail',
+  password: 'Password',
+  newPassword: 'New password',
+  passwordHint: 'At least %{limit} characters.',
+  lockedUntil: 'Too many wrong attempts. Try again at %{time}.',
+  welcome: {
+    tagline: 'Every bed in your hostel,\nready on time.',
+    roomName: 'Dorm 2',
+    manager: 'I manage a hostel',
+    housekeeper: "I'm on the housekeeping team",
+  },
+  manager: {
+    subtitle: 'For hostel managers',
+    notRecognised: 'E-mail or password not recognised.',
+    forgotPassword: 'Forgot your password?',
+    newHere: 'New to Topsheet?',
+  },
+  signUp: {
+    title: 'Set up your hostel',
+    subtitle: 'Start on the free plan',
+    hostelName: 'Hostel name',
+    displayName: 'Your name',
+    submit: 'Create hostel',
+  },
+  housekeeper: {
+    subtitle: 'For the housekeeping team',
+    code: 'Hostel code',
+    codeHint: '6 letters and digits, from your manager.',
+    username: 'Username',
+    passwordHint: 'Forgot it? Your manager can give you a new one.',
+  },
+  recent: {
+    title: 'Who is working?',
+    remove: 'Remove %{name} from this phone',
+    waiting: {
+      one: '%{count} change waiting',
+      other: '%{count} changes waiting',
+    },
+  },
+  change: {
+    title: 'Choose your password',
+    message: 'The password you were given is temporary. Choose one that only you know.',
+    temporaryPassword: 'Temporary password',
+    submit: 'Save password',
+  },
+  forgot: {
+    title: 'Reset password',
+    message: "Enter the e-mail address you sign in with, and we'll send you a code.",
+    submit: 'Send code',
+  },
+  reset: {
+    title: 'Check your e-mail',
+    message: 'If %{email} has an account, a code is on its way. It works for 15 minutes.',
+    code: 'Code from the e-mail',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way.',
+  },
+};
