@@ -1,4 +1,4 @@
-from dev.wsgi import app
+from dev import wsgi
 from topsheet.tasks import get_celery
 
-celery = get_celery(app)
+app = get_celery(wsgi.app)

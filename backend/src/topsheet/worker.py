@@ -1,6 +1,7 @@
 """The production entry of the Celery worker and beat."""
 
+from topsheet import wsgi
 from topsheet.tasks import get_celery
-from topsheet.wsgi import app
 
-celery = get_celery(app)
+# `celery -A` looks for this name first.
+app = get_celery(wsgi.app)
