@@ -1,0 +1,15 @@
+import pytest
+
+from dev.config import DEFAULT_ENVIRONMENT
+from topsheet.config import REQUIRED_VARIABLES, load_config
+
+
+@pytest.mark.parametrize("name", REQUIRED_VARIABLES)
+def test_missing_variable_stops_the_server_by_name(name):
+    with pytest.raises(SystemExit, match=name):
+        load_config({**DEFAULT_ENVIRONMENT, name: ""})
+
+
+def test_short_secret_key_stops_the_server():
+    with pytest.raises(SystemExit, match="SECRET_KEY must have at least 32"):
+        load_config({**DEFAULT_ENVIRONMENT, "SECRET_KEY": "secret"})

@@ -1,0 +1,104 @@
+"""No route reads or changes another hostel's data."""
+
+from types import SimpleNamespace
+
+import pytest
+from sqlalchemy import select
+
+from tests.test_permissions import PERMISSIONS
+from topsheet.extensions import db
+from topsheet.models import Base
+
+NEW_ROOM = {"name": "Annex", "type": "private"}
+
+
+def build_assignment(user_id, room_id, bed_ids=()):
+    return {"housekeeperId": user_id, "rooms": [{"roomId": room_id, "bedIds": bed_ids}]}
+
+
+# Each case is a route and a function from the ids of the caller's hostel (`own`) and of
+# another hostel (`other`) to the id in the path and a valid body.
+CASES = [
+    ("PATCH /users/:id", lambda own, other: (other.user, {"active": False})),
+    (
+        "POST /users/:id/password-reset",
+        lambda own, other: (other.user, {"temporaryPassword": "12345678"}),
+    ),
+    ("PUT /floors/order", lambda own, other: (None, {"floorIds": [other.floor]})),
+    ("PATCH /floors/:id", lambda own, other: (other.floor, {"name": "Roof"})),
+    ("DELETE /floors/:id", lambda own, other: (other.floor, None)),
+    ("POST /rooms", lambda own, other: (None, {**NEW_ROOM, "floorId": other.floor})),
+    ("PATCH /rooms/:id", lambda own, other: (other.room, {"name": "Annex"})),
+    ("PATCH /rooms/:id", lambda own, other: (own.room, {"floorId": other.floor})),
+    ("DELETE /rooms/:id", lambda own, other: (other.room, None)),
+    ("POST /rooms/:id/beds", lambda own, other: (other.room, {"bedLabels": ["Z"]})),
+    ("PATCH /beds/:id", lambda own, other: (other.bed, {"cleanStatus": "clean"})),
+    (
+        "PATCH /beds",
+        lambda own, other: (None, {"changes": [{"bedId": other.bed, "state": "stayOver"}]}),
+    ),
+    ("PUT /beds/:id/label", lambda own, other: (other.bed, {"label": "Z"})),
+    ("DELETE /beds/:id", lambda own, other: (other.bed, None)),
+    ("POST /assignments", lambda own, other: (None, build_assignment(other.user, own.room))),
+    ("POST /assignments", lambda own, other: (None, build_assignment(own.user, other.room))),
+    ("POST /assignments", lambda own, other: (None, build_assignment(None, other.room))),
+    (
+        "POST /assignments",
+        lambda own, other: (None, build_assignment(own.user, own.room, [other.bed])),
+    ),
+]
+
+
+def populate_hostel(hostel):
+    """Create one row of each kind, and return their ids."""
+    room = hostel.create_room()
+    housekeeper = hostel.create_housekeeper()
+    hostel.assign(housekeeper, room)
+    return SimpleNamespace(
+        housekeeper=housekeeper,
+        user=housekeeper.id,
+        floor=hostel.floor_id,
+        room=room.id,
+        bed=room.bed_ids[0],
+    )
+
+
+def load_hostel_rows(app, hostel):
+    tables = [table for table in Base.metadata.sorted_tables if "hostel_id" in table.c]
+    with app.app_context():
+        return {
+            row
+            for table in tables
+            for row in db.session.execute(select(table).where(table.c.hostel_id == hostel.id))
+        }
+
+
+def test_every_route_with_an_id_in_its_path_has_a_case():
+    routes = {route for route, role in PERMISSIONS.items() if ":id" in route and role != "public"}
+
+    assert routes <= {route for route, _ in CASES}
+
+
+@pytest.mark.parametrize(("route", "build_request"), CASES)
+def test_id_of_another_hostel_is_not_found(app, hostel, other_hostel, route, build_request):
+    own = populate_hostel(hostel)
+    path_id, body = build_request(own, populate_hostel(other_hostel))
+    method, path = route.replace(":id", str(path_id)).split()
+    caller = own.housekeeper if PERMISSIONS[route] == "housekeeper" else hostel.manager
+    rows_before = load_hostel_rows(app, other_hostel)
+
+    assert caller.get_error(method, path, body) == (404, "not_found")
+    assert load_hostel_rows(app, other_hostel) == rows_before
+
+
+@pytest.mark.parametrize(
+    "path", [route[4:] for route in PERMISSIONS if route.startswith("GET") and ":" not in route]
+)
+def test_response_holds_no_id_of_another_hostel(app, hostel, other_hostel, path):
+    populate_hostel(hostel)
+    populate_hostel(other_hostel)
+
+    response_text = hostel.manager.request("GET", path).text
+
+    other_ids = [str(row.id) for row in load_hostel_rows(app, other_hostel)]
+    assert [row_id for row_id in other_ids if row_id in response_text] == []
