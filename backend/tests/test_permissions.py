@@ -43,6 +43,8 @@ PERMISSIONS = {
     "PUT /beds/:id/label": MANAGER,
     "DELETE /beds/:id": MANAGER,
     "POST /assignments": MANAGER,
+    "POST /splits/proposal": MANAGER,
+    "POST /splits": MANAGER,
 }
 
 

@@ -1,6 +1,17 @@
 """One blueprint per resource. A route authorizes, parses, calls a service and serializes."""
 
-from topsheet.routes import account, assignments, auth, beds, board, floors, health, rooms, users
+from topsheet.routes import (
+    account,
+    assignments,
+    auth,
+    beds,
+    board,
+    floors,
+    health,
+    rooms,
+    splits,
+    users,
+)
 
 BLUEPRINTS = (
     account.blueprint,
@@ -11,5 +22,6 @@ BLUEPRINTS = (
     floors.blueprint,
     health.blueprint,
     rooms.blueprint,
+    splits.blueprint,
     users.blueprint,
 )

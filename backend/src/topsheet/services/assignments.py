@@ -13,7 +13,7 @@ from topsheet.extensions import db
 from topsheet.models import AssignedBed, Assignment, Bed, Hostel, NotificationKind, Room, User
 from topsheet.schemas.event import EventName
 from topsheet.services.hostel_write import MANAGERS, HostelWrite
-from topsheet.services.loaders import load_record, load_records, select_records
+from topsheet.services.loaders import load_records, select_records
 from topsheet.services.notifications import notify_users
 
 
@@ -45,7 +45,7 @@ def assign_beds(
 
     `instructions` of `None` keeps those of an existing assignment, and "" clears them.
     """
-    _check_housekeeper(write.hostel, housekeeper_id)
+    check_housekeepers(write.hostel, [housekeeper_id])
     bed_ids_by_room = _resolve_selections(write.hostel, selections)
     whole_room_ids = {selection.room_id for selection in selections if not selection.bed_ids}
     open_assignments = load_open_assignments(write.hostel, Assignment.room_id.in_(bed_ids_by_room))
@@ -109,15 +109,16 @@ def release_beds_of_inactive_users(write: HostelWrite, pending_bed_ids: Collecti
         _release_beds(write, load_open_assignments(write.hostel, is_inactive), set(pending_bed_ids))
 
 
-def _check_housekeeper(hostel: Hostel, user_id: UUID) -> None:
-    user = load_record(User, hostel, user_id)
-    if user.is_manager or not user.active:
-        raise ApiError(
-            409,
-            ErrorCode.USER_INACTIVE,
-            f"User {user_id} is not an active housekeeper.",
-            field="housekeeperId",
-        )
+def check_housekeepers(hostel: Hostel, user_ids: Collection[UUID]) -> None:
+    """Refuse any id that is not that of an active housekeeper of `hostel`."""
+    for user in load_records(User, hostel, user_ids).values():
+        if user.is_manager or not user.active:
+            raise ApiError(
+                409,
+                ErrorCode.USER_INACTIVE,
+                f"User {user.id} is not an active housekeeper.",
+                field="housekeeperId",
+            )
 
 
 def _resolve_selections(
