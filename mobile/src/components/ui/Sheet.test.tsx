@@ -1,33 +1,30 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressControl } from '../../testing/interactions';
 import { renderWithProviders } from '../../testing/renderWithProviders';
 import { ConfirmSheet } from './ConfirmSheet';
 import { Sheet } from './Sheet';
 
 const onClose = jest.fn();
 
-async function pressButton(name: string) {
-  await userEvent.press(screen.getByRole('button', { name }));
-}
-
 describe('Sheet', () => {
   test('Cancel closes a sheet without typed text', async () => {
     renderWithProviders(<Sheet title="Note" onClose={onClose} />);
-    await pressButton('Cancel');
+    await pressControl('Cancel');
     expect(onClose).toHaveBeenCalledTimes(1);
   });
 
   test('a sheet with typed text stays open when the user keeps editing', async () => {
     renderWithProviders(<Sheet title="Note" isDirty onClose={onClose} />);
-    await pressButton('Cancel');
-    await pressButton('Keep editing');
+    await pressControl('Cancel');
+    await pressControl('Keep editing');
     expect(onClose).not.toHaveBeenCalled();
   });
 
   test('a sheet with typed text closes when the user discards it', async () => {
     renderWithProviders(<Sheet title="Note" isDirty onClose={onClose} />);
-    await pressButton('Cancel');
-    await pressButton('Discard');
+    await pressControl('Cancel');
+    await pressControl('Discard');
     expect(onClose).toHaveBeenCalledTimes(1);
   });
 });
@@ -47,13 +44,13 @@ describe('ConfirmSheet', () => {
 
   test('closes once the action succeeds', async () => {
     renderConfirmSheet(() => Promise.resolve());
-    await pressButton('Delete');
+    await pressControl('Delete');
     expect(onClose).toHaveBeenCalledTimes(1);
   });
 
   test('stays open with the reason when the action fails', async () => {
     renderConfirmSheet(() => Promise.reject({ errorCode: 'not_found' }));
-    await pressButton('Delete');
+    await pressControl('Delete');
     expect(screen.getByRole('alert')).toHaveTextContent('This no longer exists.');
     expect(onClose).not.toHaveBeenCalled();
   });

@@ -1,7 +1,7 @@
 export const settings = {
   language: 'Language',
   followHostel: 'Same as the hostel',
-  you: 'You',
+  changeName: 'Change name',
   name: 'Your name',
   password: {
     title: 'Change password',
@@ -17,10 +17,10 @@ export const settings = {
   },
   hostel: {
     title: 'Hostel',
-    name: 'Hostel name',
-    code: 'Hostel code',
+    nameRow: 'Name',
+    rename: 'Rename hostel',
+    code: 'Code',
     codeCopied: 'Hostel code copied',
-    copyHint: 'Copy',
     plan: 'Plan',
     defaultLanguage: 'Team language',
     defaultLanguageHint: "For everyone who hasn't chosen their own.",
@@ -28,6 +28,7 @@ export const settings = {
   timeZone: {
     title: 'Time zone',
     hint: 'Beds reset at midnight in this zone. A change applies from the next reset.',
+    submit: 'Use %{city} time',
     search: 'Search for a city',
     noMatch: 'No city found',
     noMatchHint: 'Try the nearest large city, by its English name.',

@@ -3,7 +3,7 @@ import type { Messages } from '../types';
 export const settings: Messages['settings'] = {
   language: 'Idioma',
   followHostel: 'Igual que el hostel',
-  you: 'Tú',
+  changeName: 'Cambiar nombre',
   name: 'Tu nombre',
   password: {
     title: 'Cambiar contraseña',
@@ -19,10 +19,10 @@ export const settings: Messages['settings'] = {
   },
   hostel: {
     title: 'Hostel',
-    name: 'Nombre del hostel',
-    code: 'Código del hostel',
+    nameRow: 'Nombre',
+    rename: 'Renombrar hostel',
+    code: 'Código',
     codeCopied: 'Código del hostel copiado',
-    copyHint: 'Copiar',
     plan: 'Plan',
     defaultLanguage: 'Idioma del equipo',
     defaultLanguageHint: 'Para quien no haya elegido el suyo.',
@@ -30,6 +30,7 @@ export const settings: Messages['settings'] = {
   timeZone: {
     title: 'Zona horaria',
     hint: 'Las camas se reinician a medianoche en esta zona. El cambio se aplica desde el próximo reinicio.',
+    submit: 'Usar la hora de %{city}',
     search: 'Busca una ciudad',
     noMatch: 'No se encontró la ciudad',
     noMatchHint: 'Prueba con la gran ciudad más cercana, con su nombre en inglés.',

@@ -3,7 +3,7 @@ import type { Messages } from '../types';
 export const settings: Messages['settings'] = {
   language: 'Lingua',
   followHostel: "Come l'ostello",
-  you: 'Tu',
+  changeName: 'Cambia nome',
   name: 'Il tuo nome',
   password: {
     title: 'Cambia password',
@@ -19,10 +19,10 @@ export const settings: Messages['settings'] = {
   },
   hostel: {
     title: 'Ostello',
-    name: "Nome dell'ostello",
-    code: "Codice dell'ostello",
+    nameRow: 'Nome',
+    rename: "Rinomina l'ostello",
+    code: 'Codice',
     codeCopied: "Codice dell'ostello copiato",
-    copyHint: 'Copia',
     plan: 'Piano',
     defaultLanguage: 'Lingua del team',
     defaultLanguageHint: 'Per chi non ne ha scelta una.',
@@ -30,6 +30,7 @@ export const settings: Messages['settings'] = {
   timeZone: {
     title: 'Fuso orario',
     hint: 'I letti si azzerano a mezzanotte in questo fuso. La modifica vale dal prossimo azzeramento.',
+    submit: "Usa l'ora di %{city}",
     search: 'Cerca una città',
     noMatch: 'Nessuna città trovata',
     noMatchHint: 'Prova la grande città più vicina, con il nome in inglese.',

@@ -1,0 +1,79 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { updateHostel } from '../../api/account';
+import {
+  Button,
+  ChoiceRow,
+  EmptyState,
+  ErrorNotice,
+  Group,
+  SearchField,
+  Sheet,
+} from '../../components/ui';
+import {
+  createDateFormatters,
+  getDeviceTimeZone,
+  translateError,
+  useTranslation,
+} from '../../locales';
+import { getServerTime } from '../../stores/clock';
+import { setHostel } from './setHostel';
+import { getTimeZoneCity, searchTimeZones } from './timeZones';
+
+type Props = { timeZone: string; onClose: () => void };
+
+export function TimeZoneSheet({ timeZone, onClose }: Props) {
+  const { t, language } = useTranslation();
+  const [query, setQuery] = useState('');
+  const [selectedZone, setSelectedZone] = useState(timeZone);
+  const [now] = useState(getServerTime);
+  const save = useMutation({ mutationFn: updateHostel, onSuccess: setHostel });
+
+  const suggestedZones = [...new Set([timeZone, getDeviceTimeZone(), selectedZone])];
+  const zones = query.trim() ? searchTimeZones(query) : suggestedZones;
+
+  return (
+    <Sheet
+      isFullHeight
+      title={t('settings.timeZone.title')}
+      subtitle={t('settings.timeZone.hint')}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorNotice message={save.error && translateError(t, save.error)} />
+          <Button
+            label={t('settings.timeZone.submit', { city: getTimeZoneCity(selectedZone) })}
+            isLoading={save.isPending}
+            onPress={() => save.mutate({ timeZone: selectedZone }, { onSuccess: onClose })}
+          />
+        </>
+      }
+    >
+      <SearchField
+        value={query}
+        onChangeText={setQuery}
+        placeholder={t('settings.timeZone.search')}
+      />
+      <Group>
+        {zones.map((zone) => (
+          <ChoiceRow
+            key={zone}
+            title={getTimeZoneCity(zone)}
+            subtitle={zone}
+            value={createDateFormatters(language, zone).formatTime(now)}
+            isChecked={zone === selectedZone}
+            onPress={() => setSelectedZone(zone)}
+          />
+        ))}
+      </Group>
+      {zones.length === 0 && (
+        <EmptyState
+          icon="search"
+          title={t('settings.timeZone.noMatch')}
+          message={t('settings.timeZone.noMatchHint')}
+        />
+      )}
+    </Sheet>
+  );
+}

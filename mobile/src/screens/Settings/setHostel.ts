@@ -1,0 +1,8 @@
+import type { Hostel } from '../../api/types';
+import { setAccount, useSessionStore } from '../../stores/sessionStore';
+
+/** Puts the hostel that the server returned into the signed-in account. */
+export function setHostel(hostel: Hostel): void {
+  const { account } = useSessionStore.getState();
+  if (account?.hostel.id === hostel.id) setAccount({ ...account, hostel });
+}

@@ -1,0 +1,13 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+/** Presses the control named `name`, once it is on the screen. */
+export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+/** Replaces the text of each input, keyed by its label. */
+export function fillFields(values: Record<string, string>): void {
+  for (const [label, value] of Object.entries(values)) {
+    fireEvent.changeText(screen.getByLabelText(label), value);
+  }
+}
