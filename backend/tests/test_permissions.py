@@ -45,6 +45,19 @@ PERMISSIONS = {
     "POST /assignments": MANAGER,
     "POST /splits/proposal": MANAGER,
     "POST /splits": MANAGER,
+    "GET /rooms/:id": BOTH_ROLES,
+    "POST /notes": BOTH_ROLES,
+    "POST /extra-time": HOUSEKEEPER,
+    "GET /requests": BOTH_ROLES,
+    "POST /requests": HOUSEKEEPER,
+    "POST /requests/:id/approve": MANAGER,
+    "POST /requests/:id/reject": MANAGER,
+    "POST /media": BOTH_ROLES,
+    "GET /media/:id": PUBLIC,
+    "GET /notifications": BOTH_ROLES,
+    "POST /notifications/read": BOTH_ROLES,
+    "PUT /me/push-tokens/:id": BOTH_ROLES,
+    "DELETE /me/push-tokens/:id": BOTH_ROLES,
 }
 
 

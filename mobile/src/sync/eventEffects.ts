@@ -15,6 +15,7 @@ const STALE_RESOURCES: Record<EventName, Resource[]> = {
   'request.created': ['requests'],
   'request.resolved': ['requests', 'board'],
   'inbox.updated': ['inbox'],
+  'notification.pushed': [],
   'ticket.updated': ['tickets'],
   'team.updated': ['team', 'board'],
   'account.updated': ['account'],

@@ -8,6 +8,8 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from topsheet.models.account import User
 from topsheet.models.base import HostelRecord
 from topsheet.models.building import Room
+from topsheet.models.report import ExtraTime, Note
+from topsheet.models.room_request import ExtraRoomRequest
 
 
 class NotificationKind(StrEnum):
@@ -50,3 +52,13 @@ class Notification(HostelRecord):
 
     actor: Mapped[User] = relationship(foreign_keys=actor_id)
     room: Mapped[Room | None] = relationship()
+    # At most one of these has the id `ref_id`.
+    note: Mapped[Note | None] = relationship(
+        primaryjoin="foreign(Notification.ref_id) == Note.id", viewonly=True
+    )
+    extra_time: Mapped[ExtraTime | None] = relationship(
+        primaryjoin="foreign(Notification.ref_id) == ExtraTime.id", viewonly=True
+    )
+    request: Mapped[ExtraRoomRequest | None] = relationship(
+        primaryjoin="foreign(Notification.ref_id) == ExtraRoomRequest.id", viewonly=True
+    )

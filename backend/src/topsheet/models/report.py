@@ -49,6 +49,10 @@ class Note(HostelRecord):
     bed: Mapped[Bed | None] = relationship()
     author: Mapped[User] = relationship()
 
+    @property
+    def bed_label(self) -> str | None:
+        return self.bed.label if self.bed else None
+
 
 class MaintenanceTicket(HostelRecord):
     __tablename__ = "maintenance_tickets"

@@ -10,7 +10,9 @@ from topsheet.schemas.building import (
     RoomSchema,
     RoomUpdateSchema,
 )
+from topsheet.schemas.room_detail import RoomDetailSchema
 from topsheet.services import rooms
+from topsheet.services.room_detail import RoomDetail, load_room_detail
 
 blueprint = Blueprint("rooms", __name__, url_prefix="/rooms")
 
@@ -23,6 +25,14 @@ def create_room(body: Arguments) -> Room:
     """Add a room with its beds."""
     with begin_current_write() as write:
         return rooms.create_room(write, **body)
+
+
+@blueprint.get("/<uuid:room_id>")
+@authorize()
+@blueprint.response(200, RoomDetailSchema)
+def get_room_detail(room_id: UUID) -> RoomDetail:
+    """Get what the caller may see of a room, also of an archived one."""
+    return load_room_detail(get_current_user(), room_id)
 
 
 @blueprint.patch("/<uuid:room_id>")

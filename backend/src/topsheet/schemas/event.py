@@ -4,6 +4,7 @@ from marshmallow import Schema, fields
 
 from topsheet.schemas.base import ResponseSchema
 from topsheet.schemas.bed_write import BedUpdateSchema
+from topsheet.schemas.notification import NotificationSchema
 
 
 class EventName(StrEnum):
@@ -14,6 +15,7 @@ class EventName(StrEnum):
     REQUEST_CREATED = "request.created"
     REQUEST_RESOLVED = "request.resolved"
     INBOX_UPDATED = "inbox.updated"
+    NOTIFICATION_PUSHED = "notification.pushed"
     TICKET_UPDATED = "ticket.updated"
     TEAM_UPDATED = "team.updated"
     ACCOUNT_UPDATED = "account.updated"
@@ -31,6 +33,7 @@ class ChangeEventSchema(ResponseSchema):
 EVENT_SCHEMAS: dict[EventName, type[ResponseSchema]] = {
     **dict.fromkeys(EventName, ChangeEventSchema),
     EventName.BED_UPDATED: BedUpdateSchema,
+    EventName.NOTIFICATION_PUSHED: NotificationSchema,
 }
 
 # Publishes the payload type of each event in the OpenAPI document.

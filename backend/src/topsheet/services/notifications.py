@@ -55,3 +55,14 @@ def notify_users(
             write.task_calls.append(
                 TaskCall(SEND_PUSH_TASK, (str(notification.id),), delay_seconds)
             )
+
+
+def notify_managers(
+    write: HostelWrite,
+    actor: User,
+    kind: NotificationKind,
+    *,
+    ref_id: UUID,
+    room_id: UUID | None = None,
+) -> None:
+    notify_users(write, actor, load_manager_ids(write.hostel), kind, ref_id=ref_id, room_id=room_id)

@@ -1,5 +1,5 @@
 from collections.abc import Mapping
-from dataclasses import dataclass
+from dataclasses import dataclass, fields
 from datetime import UTC, date, datetime, timedelta
 from typing import Any
 from uuid import UUID, uuid4
@@ -36,3 +36,9 @@ def resolve_stamp(write: HostelWrite, body: Mapping[str, Any]) -> WriteStamp:
         board_date=board_date,
         occurred_at=min(occurred_at, write.now).astimezone(UTC),
     )
+
+
+def omit_stamp(body: Mapping[str, Any]) -> dict[str, Any]:
+    """Return `body` without the fields that `resolve_stamp` reads."""
+    stamp_names = {field.name for field in fields(WriteStamp)}
+    return {name: value for name, value in body.items() if name not in stamp_names}

@@ -3,9 +3,12 @@
 from celery import Celery
 from flask import Flask
 
-TASK_MODULES = ["topsheet.tasks.cleanup"]
+TASK_MODULES = ["topsheet.tasks.cleanup", "topsheet.tasks.media", "topsheet.tasks.push"]
 HOUR_SECONDS = 3600
-PERIODIC_TASKS = {"delete_expired_sign_in_data": HOUR_SECONDS}
+PERIODIC_TASKS = {
+    "delete_expired_sign_in_data": HOUR_SECONDS,
+    "delete_unreferenced_uploads": HOUR_SECONDS,
+}
 
 
 def get_celery(app: Flask) -> Celery:
