@@ -9,6 +9,8 @@ DEFAULT_ENVIRONMENT = {
     "REDIS_NAMESPACE": "topsheet_dev",
     "SECRET_KEY": "development-secret-key-not-for-production",
     "MEDIA_DIRECTORY": str(Path(__file__).parent.parent / "instance" / "media"),
+    "CONTACT_EMAIL": "operator@example.com",
+    "SMTP_URL": "smtp://localhost:1025",
 }
 
 

@@ -11,9 +11,11 @@ from jwt import Key
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from topsheet import limits
+from topsheet.cli import hostels_cli
 from topsheet.clock import get_now
 from topsheet.config import REDIS_TIMEOUT_OPTIONS, Config
 from topsheet.extensions import db, limiter
+from topsheet.mail import Mailer, init_mail
 from topsheet.realtime.connection import init_sockets
 from topsheet.realtime.publisher import init_publisher
 from topsheet.routes.error_handlers import register_error_handlers
@@ -24,7 +26,8 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
 SERVER_TIME_HEADER = "X-Server-Time"
 
 
-def create_app(config: Config) -> Flask:
+def create_app(config: Config, mailer: Mailer | None = None) -> Flask:
+    """Build the application. Without a `mailer`, mail goes to the SMTP server in `config`."""
     app = Flask("topsheet", static_folder=None)
     app.config.update(
         TOPSHEET=config,
@@ -56,11 +59,13 @@ def create_app(config: Config) -> Flask:
     Compress(app)
     # Requests authenticate with a token and no cookie, so every origin may call the API.
     CORS(app, expose_headers=["ETag", SERVER_TIME_HEADER], max_age=3600)
+    init_mail(app, config, mailer)
     init_task_queue(app, config)
     init_publisher(app, config)
     init_sockets(app, config)
     init_api(app)
     register_error_handlers(app)
+    app.cli.add_command(hostels_cli)
     app.after_request(add_response_headers)
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app, x_for=config.trusted_proxy_count, x_proto=config.trusted_proxy_count

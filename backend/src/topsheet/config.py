@@ -6,8 +6,16 @@ from pathlib import Path
 
 from sqlalchemy import URL, make_url
 
-REQUIRED_VARIABLES = ("DATABASE_URL", "REDIS_URL", "SECRET_KEY", "MEDIA_DIRECTORY")
+REQUIRED_VARIABLES = (
+    "DATABASE_URL",
+    "REDIS_URL",
+    "SECRET_KEY",
+    "MEDIA_DIRECTORY",
+    "CONTACT_EMAIL",
+    "SMTP_URL",
+)
 MIN_SECRET_KEY_LENGTH = 32
+DEFAULT_SMTP_PORTS = {"smtp": 25, "smtp+starttls": 587, "smtps": 465}
 
 # A Redis server that hangs must not hang the requests that publish to it.
 REDIS_TIMEOUT_OPTIONS = {"socket_timeout": 0.5, "socket_connect_timeout": 0.5}
@@ -21,6 +29,10 @@ class Config:
     secret_key: str
     media_directory: Path
     trusted_proxy_count: int
+    # The operator's address, which the app and the privacy page show.
+    contact_email: str
+    mail_sender: str
+    smtp_url: URL
 
 
 def load_config(environment: Mapping[str, str]) -> Config:
@@ -38,4 +50,15 @@ def load_config(environment: Mapping[str, str]) -> Config:
         secret_key=environment["SECRET_KEY"],
         media_directory=Path(environment["MEDIA_DIRECTORY"]).resolve(),
         trusted_proxy_count=int(environment.get("TRUSTED_PROXY_COUNT", "0")),
+        contact_email=environment["CONTACT_EMAIL"],
+        mail_sender=environment.get("MAIL_SENDER") or environment["CONTACT_EMAIL"],
+        smtp_url=_parse_smtp_url(environment["SMTP_URL"]),
     )
+
+
+def _parse_smtp_url(text: str) -> URL:
+    prefixes = tuple(f"{scheme}://" for scheme in DEFAULT_SMTP_PORTS)
+    if not text.startswith(prefixes):
+        raise SystemExit(f"SMTP_URL must start with one of {', '.join(prefixes)}.")
+    url = make_url(text)
+    return url.set(port=url.port or DEFAULT_SMTP_PORTS[url.drivername])

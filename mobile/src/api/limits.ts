@@ -15,6 +15,8 @@ export const limits = {
   usernameMaxLength: 20,
   passwordMinLength: 8,
   passwordMaxLength: 128,
+  resetCodeLength: 8,
+  exportDays: 366,
   extraTimeMinMinutes: 5,
   extraTimeMaxMinutes: 120,
   jsonBodyBytes: 1_048_576,

@@ -130,6 +130,8 @@ export function buildAccount(options: AccountOptions = {}): Account {
       defaultLanguage: 'en',
       timeZone: 'Europe/Rome',
       deletionRequestedAt: null,
+      erasesAt: null,
+      contactEmail: 'operator@example.com',
       ...hostel,
     },
   };

@@ -45,6 +45,10 @@ class User(HostelRecord):
     def is_manager(self) -> bool:
         return self.role is Role.MANAGER
 
+    @property
+    def effective_language(self) -> Language:
+        return self.language or self.hostel.default_language
+
 
 class UserSession(HostelRecord):
     """One sign-in on one phone. Deleting the row revokes its tokens and stops its events."""

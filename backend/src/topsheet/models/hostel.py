@@ -1,10 +1,13 @@
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from enum import StrEnum
 
 from sqlalchemy import BigInteger
 from sqlalchemy.orm import Mapped, mapped_column
 
 from topsheet.models.base import Record
+
+# The time in which a manager can cancel a deletion request.
+ERASURE_DELAY = timedelta(days=14)
 
 
 class Plan(StrEnum):
@@ -33,3 +36,7 @@ class Hostel(Record):
     # Incremented by every write to the hostel.
     revision: Mapped[int] = mapped_column(BigInteger, default=0)
     deletion_requested_at: Mapped[datetime | None]
+
+    @property
+    def erases_at(self) -> datetime | None:
+        return self.deletion_requested_at + ERASURE_DELAY if self.deletion_requested_at else None

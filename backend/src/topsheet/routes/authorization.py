@@ -1,7 +1,7 @@
 """Decides who may call a route, and gives the route its caller."""
 
-from collections.abc import Callable
-from contextlib import AbstractContextManager
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 from functools import wraps
 from typing import Any
 
@@ -12,7 +12,12 @@ from topsheet.extensions import limiter
 from topsheet.models import Plan, Role, User, UserSession
 from topsheet.routes.blueprint import Blueprint
 from topsheet.services.hostel_write import HostelWrite
-from topsheet.services.sessions import TokenType, authenticate_token, require_permanent_password
+from topsheet.services.sessions import (
+    TokenType,
+    authenticate_token,
+    refuse_erased_user,
+    require_permanent_password,
+)
 from topsheet.services.transaction import begin_write, reset_day_if_due
 
 View = Callable[..., Any]
@@ -60,6 +65,11 @@ def get_current_user() -> User:
     return get_current_session().user
 
 
-def begin_current_write() -> AbstractContextManager[HostelWrite]:
+@contextmanager
+def begin_current_write() -> Iterator[HostelWrite]:
     """Begin a write to the signed-in user's hostel."""
-    return begin_write(get_current_user().hostel_id)
+    user = get_current_user()
+    with begin_write(user.hostel_id) as write:
+        # A request that was slow to arrive must not store text after its author's erasure.
+        refuse_erased_user(user)
+        yield write

@@ -1,8 +1,9 @@
 from marshmallow import fields
 
+from topsheet.extensions import get_config
 from topsheet.models import Language, Plan, Role
 from topsheet.schemas.base import ResponseSchema, Schema
-from topsheet.schemas.fields import Choice, Name, TimeZone
+from topsheet.schemas.fields import Choice, HostelCode, Name, TimeZone
 
 
 class HostelSchema(ResponseSchema):
@@ -13,6 +14,13 @@ class HostelSchema(ResponseSchema):
     default_language = Choice(Language)
     time_zone = fields.String()
     deletion_requested_at = fields.DateTime(allow_none=True)
+    erases_at = fields.DateTime(
+        allow_none=True, metadata={"description": "When the requested deletion takes effect."}
+    )
+    contact_email = fields.Function(
+        lambda _: get_config().contact_email,
+        metadata={"type": "string", "description": "The address of the server's operator."},
+    )
 
 
 class PersonSchema(ResponseSchema):
@@ -46,3 +54,7 @@ class HostelUpdateSchema(Schema):
     name = Name()
     default_language = Choice(Language)
     time_zone = TimeZone()
+
+
+class DeletionRequestSchema(Schema):
+    hostel_code = HostelCode(required=True)

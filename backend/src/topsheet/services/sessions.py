@@ -86,6 +86,12 @@ def authenticate_token(token: str, *token_types: TokenType) -> UserSession:
     raise ApiError(401, ErrorCode.SESSION_ENDED, "The session has ended.")
 
 
+def refuse_erased_user(user: User) -> None:
+    """Reads the database, because `user` may have asked for deletion since it was loaded."""
+    if db.session.scalar(select(User.deletion_requested_at).where(User.id == user.id)):
+        raise ApiError(401, ErrorCode.ACCOUNT_ERASED, "The account was erased.")
+
+
 def require_permanent_password(user: User) -> None:
     if user.credential.must_change:
         raise ApiError(

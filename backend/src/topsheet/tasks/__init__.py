@@ -3,11 +3,18 @@
 from celery import Celery
 from flask import Flask
 
-TASK_MODULES = ["topsheet.tasks.cleanup", "topsheet.tasks.media", "topsheet.tasks.push"]
+TASK_MODULES = [
+    "topsheet.tasks.cleanup",
+    "topsheet.tasks.erasure",
+    "topsheet.tasks.media",
+    "topsheet.tasks.password_reset",
+    "topsheet.tasks.push",
+]
 HOUR_SECONDS = 3600
 PERIODIC_TASKS = {
     "delete_expired_sign_in_data": HOUR_SECONDS,
     "delete_unreferenced_uploads": HOUR_SECONDS,
+    "erase_requested_data": HOUR_SECONDS,
 }
 
 
