@@ -1,4 +1,5 @@
 import type { NetworkMonitor, Services, TokenStorage } from '../src/services/types';
+import { photoSource, photoStore } from './browserPhotos';
 
 const TOKENS_KEY = 'topsheet.tokens';
 
@@ -18,4 +19,4 @@ const network: NetworkMonitor = {
 };
 
 /** Stand-ins for the services whose native modules do not work in a browser. */
-export const browserServices: Partial<Services> = { tokenStorage, network };
+export const browserServices: Partial<Services> = { tokenStorage, network, photoSource, photoStore };

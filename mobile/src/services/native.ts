@@ -1,3 +1,5 @@
+import { devicePhotoSource } from './devicePhotoSource';
+import { filePhotoStore } from './filePhotoStore';
 import { netInfoMonitor } from './netInfoMonitor';
 import { secureTokenStorage } from './secureTokenStorage';
 import type { Services } from './types';
@@ -6,4 +8,6 @@ export const nativeServices: Services = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL ?? '',
   tokenStorage: secureTokenStorage,
   network: netInfoMonitor,
+  photoSource: devicePhotoSource,
+  photoStore: filePhotoStore,
 };

@@ -15,10 +15,30 @@ export interface NetworkMonitor {
   subscribe(onChange: () => void): () => void;
 }
 
+export interface PhotoSource {
+  /** Asks the user if the OS allows it. Resolves with whether the camera may be used. */
+  requestCameraPermission(): Promise<boolean>;
+  /** Resolves with a temporary URI, or null if the user cancels. Rejects without library access. */
+  pickPhoto(): Promise<string | null>;
+  /** Returns the URI of a photo that was picked while Android had destroyed the app's activity. */
+  getInterruptedPick(): Promise<string | null>;
+}
+
+/** Keeps the photos of pending writes across restarts. */
+export interface PhotoStore {
+  /** Stores a resized JPEG copy of `sourceUri`, and resolves with its id. */
+  save(sourceUri: string): Promise<string>;
+  getUri(photoId: string): string;
+  appendToForm(form: FormData, fieldName: string, photoId: string): Promise<void>;
+  remove(photoId: string): Promise<void>;
+}
+
 /** What the app needs from the platform. Each entry point passes its own set to `<App>`. */
 export interface Services {
   /** The origin of the API and its socket, such as `https://api.example.com`. */
   apiUrl: string;
   tokenStorage: TokenStorage;
   network: NetworkMonitor;
+  photoSource: PhotoSource;
+  photoStore: PhotoStore;
 }

@@ -14,6 +14,17 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     apiUrl: 'http://127.0.0.1',
     tokenStorage: createMemoryTokenStorage(),
     network: { subscribe: () => () => undefined },
+    photoSource: {
+      requestCameraPermission: async () => true,
+      pickPhoto: async () => 'file:///cache/picked.heic',
+      getInterruptedPick: async () => null,
+    },
+    photoStore: {
+      save: async () => 'photo-1',
+      getUri: (photoId) => `file:///photos/${photoId}.jpg`,
+      appendToForm: async (form, fieldName, photoId) => form.append(fieldName, photoId),
+      remove: async () => undefined,
+    },
     ...overrides,
   };
 }

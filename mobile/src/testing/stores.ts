@@ -11,6 +11,7 @@ import { useConnectionStore } from '../stores/connectionStore';
 import { useDeviceStore } from '../stores/deviceStore';
 import { useNoticeStore } from '../stores/noticeStore';
 import { useSessionStore } from '../stores/sessionStore';
+import { useUndoStore } from '../stores/undoStore';
 import { useWriteQueueStore } from '../stores/writeQueueStore';
 import { buildAccount } from './builders';
 import { createTestServices } from './services';
@@ -36,6 +37,7 @@ export function resetStores(): void {
   resetStore(useConnectionStore);
   resetStore(useDeviceStore);
   resetStore(useNoticeStore);
+  resetStore(useUndoStore);
   queryClient.clear();
 }
 
