@@ -19,4 +19,9 @@ const network: NetworkMonitor = {
 };
 
 /** Stand-ins for the services whose native modules do not work in a browser. */
-export const browserServices: Partial<Services> = { tokenStorage, network, photoSource, photoStore };
+export const browserServices: Partial<Services> = {
+  tokenStorage,
+  network,
+  photoSource,
+  photoStore,
+};

@@ -1,9 +1,49 @@
-import { Screen, ScreenHeader } from '../../components/ui';
+import { useState } from 'react';
+
+import { UndoBar } from '../../components/cleaning/UndoBar';
+import { RoomCardSkeleton } from '../../components/RoomCardSkeleton';
+import { SettingsButton } from '../../components/SettingsButton';
+import { FailedState, Screen, ScreenHeader, ScreenScroll, Skeleton } from '../../components/ui';
+import type { Report } from '../../domain/report';
+import { useBoard } from '../../hooks/useBoard';
+import { useTranslation } from '../../locales';
+import { refreshBoard } from '../../stores/boardStore';
+import { MyRoomList } from './MyRoomList';
 
 export function MyRoomsScreen() {
+  const { t, formatDay } = useTranslation();
+  const { view, status, error, isStale, isEarlierDay } = useBoard();
+  const [, setReport] = useState<Report | null>(null);
+
   return (
     <Screen>
-      <ScreenHeader title="MyRooms" />
+      <ScreenHeader
+        title={t('myRooms.title')}
+        subtitle={view ? formatDay(view.date) : undefined}
+        actions={<SettingsButton />}
+      />
+      {status === 'loading' && (
+        <ScreenScroll>
+          <Skeleton>
+            <RoomCardSkeleton bedCount={8} />
+            <RoomCardSkeleton />
+          </Skeleton>
+        </ScreenScroll>
+      )}
+      {status === 'failed' && (
+        <ScreenScroll>
+          <FailedState error={error} onRetry={refreshBoard} />
+        </ScreenScroll>
+      )}
+      {view && (
+        <MyRoomList
+          view={view}
+          isStale={isStale}
+          isEarlierDay={isEarlierDay}
+          onReport={setReport}
+        />
+      )}
+      <UndoBar />
     </Screen>
   );
 }

@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Card, Chip, Icon } from '../../components/ui';
+import type { RoomView } from '../../domain/boardView';
+import { getPriorityRooms, type PriorityRoom } from '../../domain/cleaningOrder';
+import { isToDo } from '../../domain/progress';
+import { useTranslation, type Translate } from '../../locales';
+import { useUndoStore } from '../../stores/undoStore';
+import { spacing } from '../../theme';
+
+const MAX_LISTED_LABELS = 3;
+
+function describePriorityRoom(t: Translate, { room, beds }: PriorityRoom): string {
+  if (room.type === 'private' && room.beds.length === 1) return room.name;
+  const bedsText =
+    beds.length > MAX_LISTED_LABELS
+      ? t('common.bedCount', { count: beds.length })
+      : beds.map((bed) => bed.label).join(', ');
+  return `${room.name} · ${bedsText}`;
+}
+
+type Props = { rooms: RoomView[]; onSelect: (roomId: string) => void };
+
+/** Lists the pending early check-ins. One that was just cleaned stays, ticked, until a pause. */
+export function DoFirstCard({ rooms, onSelect }: Props) {
+  const { t } = useTranslation();
+  const recentBedIds = useUndoStore((state) => state.recentBedIds);
+  const priorityRooms = getPriorityRooms(rooms, recentBedIds);
+  if (priorityRooms.length === 0) return null;
+
+  return (
+    <Card testID="do-first">
+      <View style={styles.header}>
+        <Icon name="flash" size={20} color="danger" />
+        <AppText variant="heading" color="danger" role="heading">
+          {t('myRooms.doFirst.title')}
+        </AppText>
+        <AppText variant="secondary" color="textSecondary" align="right" style={styles.reason}>
+          {t('myRooms.doFirst.reason')}
+        </AppText>
+      </View>
+      <View style={styles.chips}>
+        {priorityRooms.map((entry) => (
+          <Chip
+            key={entry.room.id}
+            size="large"
+            icon={entry.beds.some(isToDo) ? 'arrow-down' : 'checkmark-circle'}
+            label={describePriorityRoom(t, entry)}
+            onPress={() => onSelect(entry.room.id)}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  reason: { flex: 1 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+});

@@ -1,0 +1,117 @@
+import { memo, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CleaningBeds } from '../../components/cleaning/CleaningBeds';
+import { RoomDoneButton } from '../../components/cleaning/RoomDoneButton';
+import { RoomCard } from '../../components/RoomCard';
+import { AppText, IconButton, Notice } from '../../components/ui';
+import type { RoomView } from '../../domain/boardView';
+import { getLastCleaningTime } from '../../domain/cleaningOrder';
+import { getProgressStatus } from '../../domain/progress';
+import type { Report } from '../../domain/report';
+import { useTranslation } from '../../locales';
+import { useHasRecentTap } from '../../stores/undoStore';
+import { spacing } from '../../theme';
+
+type Props = {
+  room: RoomView;
+  isReadOnly: boolean;
+  onOpen: (roomId: string) => void;
+  onReport: (report: Report) => void;
+};
+
+/** A room on the housekeeper's list. Once finished and past its undo window, it is one row. */
+export const MyRoomCard = memo(function MyRoomCard(props: Props) {
+  const hasRecentTap = useHasRecentTap(props.room.beds);
+  const isCollapsed = getProgressStatus(props.room.progress) === 'done' && !hasRecentTap;
+  return isCollapsed ? <CollapsedCard {...props} /> : <ExpandedCard {...props} />;
+});
+
+function CollapsedCard({ room, onOpen }: Props) {
+  const { t, formatTime } = useTranslation();
+  const cleaningTime = getLastCleaningTime(room.beds);
+  const doneText = cleaningTime
+    ? t('myRooms.doneAt', { time: formatTime(cleaningTime) })
+    : t('common.done');
+  const status = room.beds.some((bed) => bed.isPendingSync)
+    ? t('common.bed.pendingSync')
+    : doneText;
+
+  return (
+    <RoomCard
+      {...room.progress}
+      layout="collapsed"
+      name={room.name}
+      trailing={
+        <AppText variant="label" color="success" align="right">
+          {status}
+        </AppText>
+      }
+      trailingLabel={status}
+      hasChevron
+      onPress={() => onOpen(room.id)}
+      testID={`room-${room.name}`}
+    />
+  );
+}
+
+function ExpandedCard({ room, isReadOnly, onOpen, onReport }: Props) {
+  const isCompact = room.type === 'private' && room.beds.length === 1;
+  const instructions = [...new Set(room.assignments.flatMap((entry) => entry.instructions ?? []))];
+  const addBedNote = useCallback(
+    (bedId: string) => onReport({ kind: 'note', roomId: room.id, values: { bedId } }),
+    [onReport, room.id],
+  );
+
+  return (
+    <RoomCard
+      {...room.progress}
+      layout={isCompact ? 'compact' : 'full'}
+      name={room.name}
+      marker={
+        instructions.length > 0 && (
+          <Notice icon="chatbubble-ellipses-outline" message={instructions.join('\n')} />
+        )
+      }
+      footer={!isReadOnly && <RoomActions room={room} onReport={onReport} />}
+      hasChevron
+      onPress={() => onOpen(room.id)}
+      testID={`room-${room.name}`}
+    >
+      <CleaningBeds
+        room={room}
+        isCompact={isCompact}
+        isReadOnly={isReadOnly}
+        onLongPress={addBedNote}
+      />
+    </RoomCard>
+  );
+}
+
+function RoomActions({ room, onReport }: Pick<Props, 'room' | 'onReport'>) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.actions}>
+      <IconButton
+        size="large"
+        color="primary"
+        icon="create-outline"
+        label={t('reports.note.title')}
+        onPress={() => onReport({ kind: 'note', roomId: room.id })}
+      />
+      <IconButton
+        size="large"
+        color="primary"
+        icon="timer-outline"
+        label={t('reports.extraTime.open')}
+        onPress={() => onReport({ kind: 'extraTime', roomId: room.id })}
+      />
+      {room.progress.totalCount > 0 && <RoomDoneButton room={room} style={styles.doneButton} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  doneButton: { flex: 1 },
+});

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useUndoBarSpace } from '../../components/cleaning/UndoBar';
+import { EmptyState, Notice, PullToRefresh, SectionHeader, StaleLine } from '../../components/ui';
+import type { BoardView, RoomView } from '../../domain/boardView';
+import type { Report } from '../../domain/report';
+import { useTranslation } from '../../locales';
+import { refreshBoard } from '../../stores/boardStore';
+import { spacing } from '../../theme';
+import { DoFirstCard } from './DoFirstCard';
+import { MyRoomCard } from './MyRoomCard';
+import { ShiftSummary } from './ShiftSummary';
+
+type Props = {
+  view: BoardView;
+  isStale: boolean;
+  isEarlierDay: boolean;
+  onReport: (report: Report) => void;
+};
+
+export function MyRoomList({ view: { rooms, progress }, isStale, isEarlierDay, onReport }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const paddingBottom = useUndoBarSpace();
+  const listRef = useRef<FlashListRef<RoomView>>(null);
+
+  const openRoom = useCallback(
+    (roomId: string) => navigation.navigate('RoomDetail', { roomId }),
+    [navigation],
+  );
+  const requestRoom = () => onReport({ kind: 'request' });
+
+  function scrollToRoom(roomId: string) {
+    const index = rooms.findIndex((room) => room.id === roomId);
+    void listRef.current?.scrollToIndex({ index, animated: true });
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={rooms}
+      keyExtractor={(room) => room.id}
+      renderItem={({ item: room, index }) => (
+        <View style={styles.item}>
+          {room.floorId !== rooms[index - 1]?.floorId && <SectionHeader title={room.floor.name} />}
+          <MyRoomCard room={room} isReadOnly={isEarlierDay} onOpen={openRoom} onReport={onReport} />
+        </View>
+      )}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {isEarlierDay && (
+            <Notice
+              tone="warning"
+              icon="calendar-outline"
+              message={t('myRooms.earlierDay')}
+              action={{ label: t('common.retry'), onPress: refreshBoard }}
+            />
+          )}
+          {isStale && !isEarlierDay && <StaleLine onRetry={refreshBoard} />}
+          {rooms.length > 0 && !isEarlierDay && (
+            <>
+              <ShiftSummary progress={progress} onRequestRoom={requestRoom} />
+              <DoFirstCard rooms={rooms} onSelect={scrollToRoom} />
+            </>
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="cafe"
+          title={t('myRooms.empty.title')}
+          message={t('myRooms.empty.message')}
+          action={{ label: t('reports.request.open'), icon: 'add', onPress: requestRoom }}
+        />
+      }
+      refreshControl={<PullToRefresh onRefresh={refreshBoard} />}
+      contentContainerStyle={{ paddingHorizontal: spacing.md, paddingBottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+  item: { gap: spacing.xs, paddingTop: spacing.sm },
+});
