@@ -4,9 +4,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import type { Account } from '../api/types';
 import { ChangeTemporaryPasswordScreen } from '../screens/Auth/ChangeTemporaryPasswordScreen';
+import { ForgotPasswordScreen } from '../screens/Auth/ForgotPasswordScreen';
 import { HousekeeperSignInScreen } from '../screens/Auth/HousekeeperSignInScreen';
 import { ManagerSignInScreen } from '../screens/Auth/ManagerSignInScreen';
 import { ManagerSignUpScreen } from '../screens/Auth/ManagerSignUpScreen';
+import { ResetPasswordScreen } from '../screens/Auth/ResetPasswordScreen';
 import { WelcomeScreen } from '../screens/Auth/WelcomeScreen';
 import { BuildingScreen } from '../screens/Building/BuildingScreen';
 import { HistoryScreen } from '../screens/History/HistoryScreen';
@@ -30,6 +32,8 @@ const signedOutScreens = (
     <Stack.Screen name="Welcome" component={WelcomeScreen} />
     <Stack.Screen name="ManagerSignIn" component={ManagerSignInScreen} />
     <Stack.Screen name="ManagerSignUp" component={ManagerSignUpScreen} />
+    <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+    <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
     <Stack.Screen name="HousekeeperSignIn" component={HousekeeperSignInScreen} />
   </>
 );

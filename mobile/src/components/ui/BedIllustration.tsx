@@ -40,7 +40,7 @@ function BedDrawing({
       <Path
         d={isMade ? MADE_BLANKET_PATH : UNMADE_BLANKET_PATH}
         fill={blanketColor}
-        opacity={isMade ? 1 : 0.22}
+        opacity={isMade ? 1 : 0.26}
       />
       {isMade ? (
         <Rect y={30} width={72} height={10} fill={mattressColor} opacity={0.55} />

@@ -1,25 +1,38 @@
 import { useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { useFloatingBarOffset } from '../../hooks/useBottomSpace';
 import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { sizes, spacing } from '../../theme';
+import { BedIllustration } from './BedIllustration';
+import type { IconName } from './Icon';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
+
+const MIN_ILLUSTRATED_HEIGHT = 780;
 
 type Props = PropsWithChildren<{
   title: string;
   subtitle?: string;
   onBack?: () => void;
+  /** Adds the bed illustration with this icon, on a screen tall enough for it. */
+  icon?: IconName;
   /** The submit button. It stays above the keyboard. */
   footer: ReactNode;
 }>;
 
-export function FormScreen({ title, subtitle, onBack, footer, children }: Props) {
+export function FormScreen({ title, subtitle, onBack, icon, footer, children }: Props) {
+  const { height } = useWindowDimensions();
   const bottomOffset = useFloatingBarOffset();
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  useScrollToFocusedInput(scrollRef, contentRef);
+  const scrollToFocusedInput = useScrollToFocusedInput(scrollRef, contentRef);
 
   return (
     <Screen>
@@ -30,8 +43,13 @@ export function FormScreen({ title, subtitle, onBack, footer, children }: Props)
         style={styles.form}
       >
         <ScreenHeader title={title} subtitle={subtitle} onBack={onBack} />
-        <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          ref={scrollRef}
+          onLayout={scrollToFocusedInput}
+          keyboardShouldPersistTaps="handled"
+        >
           <View ref={contentRef} style={styles.content}>
+            {icon && height >= MIN_ILLUSTRATED_HEIGHT && <BedIllustration icon={icon} />}
             {children}
           </View>
         </ScrollView>

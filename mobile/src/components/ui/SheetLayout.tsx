@@ -31,7 +31,7 @@ export function SheetLayout({ title, subtitle, closeLabel, footer, onClose, chil
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<View>(null);
-  useScrollToFocusedInput(scrollRef, contentRef);
+  const scrollToFocusedInput = useScrollToFocusedInput(scrollRef, contentRef);
   const closeText = closeLabel ?? t('common.cancel');
 
   return (
@@ -42,6 +42,7 @@ export function SheetLayout({ title, subtitle, closeLabel, footer, onClose, chil
           aria-label={title}
           aria-modal
           onAccessibilityEscape={onClose}
+          onLayout={scrollToFocusedInput}
           style={styles.sheet}
         >
           <View

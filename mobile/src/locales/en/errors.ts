@@ -7,7 +7,7 @@ export const errors = {
     limit_exceeded: 'That goes over the limit of %{maximum}.',
     body_too_large: 'This is too large to send.',
     not_found: 'This no longer exists.',
-    rate_limited: 'Too many attempts. Wait a minute and try again.',
+    rate_limited: 'Too many attempts. Wait a while and try again.',
     service_unavailable: 'The server is busy. Try again in a moment.',
     internal_error: 'The server had a problem. Try again.',
     invalid_credentials: 'Code, username or password not recognised.',

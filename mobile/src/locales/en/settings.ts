@@ -9,12 +9,6 @@ export const settings = {
     message: 'Your other phones will be signed out.',
     changed: 'Password changed',
   },
-  notifications: {
-    title: 'Notifications',
-    on: 'On',
-    off: 'Off',
-    offHint: 'Your inbox still works',
-  },
   hostel: {
     title: 'Hostel',
     nameRow: 'Name',
@@ -60,7 +54,7 @@ export const settings = {
       title: 'Delete my data',
       message:
         "Your login at %{hostel} ends now, and your name, photos and everything you wrote will be erased. This can't be undone.",
-      confirm: 'Delete my data',
+      confirm: 'Delete for good',
     },
     scheduled: 'All data of this hostel will be erased on %{date}.',
     cancel: 'Cancel deletion',

@@ -9,7 +9,7 @@ export const errors: Messages['errors'] = {
     limit_exceeded: 'Eso supera el límite de %{maximum}.',
     body_too_large: 'Es demasiado grande para enviarlo.',
     not_found: 'Este elemento ya no existe.',
-    rate_limited: 'Demasiados intentos. Espera un minuto e inténtalo de nuevo.',
+    rate_limited: 'Demasiados intentos. Espera un poco e inténtalo de nuevo.',
     service_unavailable: 'El servidor está ocupado. Inténtalo en un momento.',
     internal_error: 'El servidor ha tenido un problema. Inténtalo de nuevo.',
     invalid_credentials: 'Código, usuario o contraseña no reconocidos.',

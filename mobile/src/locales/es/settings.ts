@@ -11,12 +11,6 @@ export const settings: Messages['settings'] = {
     message: 'Se cerrará la sesión en tus otros teléfonos.',
     changed: 'Contraseña cambiada',
   },
-  notifications: {
-    title: 'Notificaciones',
-    on: 'Activadas',
-    off: 'Desactivadas',
-    offHint: 'Los Avisos siguen funcionando',
-  },
   hostel: {
     title: 'Hostel',
     nameRow: 'Nombre',
@@ -62,7 +56,7 @@ export const settings: Messages['settings'] = {
       title: 'Eliminar mis datos',
       message:
         'Tu acceso a %{hostel} termina ahora, y se borrarán tu nombre, tus fotos y todo lo que has escrito. No se puede deshacer.',
-      confirm: 'Eliminar mis datos',
+      confirm: 'Eliminar definitivamente',
     },
     scheduled: 'Todos los datos de este hostel se borrarán el %{date}.',
     cancel: 'Cancelar la eliminación',

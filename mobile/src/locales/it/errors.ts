@@ -9,7 +9,7 @@ export const errors: Messages['errors'] = {
     limit_exceeded: 'Così superi il limite di %{maximum}.',
     body_too_large: 'È troppo grande per essere inviato.',
     not_found: 'Questo elemento non esiste più.',
-    rate_limited: 'Troppi tentativi. Aspetta un minuto e riprova.',
+    rate_limited: 'Troppi tentativi. Riprova più tardi.',
     service_unavailable: 'Il server è occupato. Riprova tra poco.',
     internal_error: 'Il server ha avuto un problema. Riprova.',
     invalid_credentials: 'Codice, nome utente o password non riconosciuti.',

@@ -11,12 +11,6 @@ export const settings: Messages['settings'] = {
     message: 'Gli altri tuoi telefoni verranno disconnessi.',
     changed: 'Password cambiata',
   },
-  notifications: {
-    title: 'Notifiche',
-    on: 'Attive',
-    off: 'Disattivate',
-    offHint: 'Gli Avvisi funzionano comunque',
-  },
   hostel: {
     title: 'Ostello',
     nameRow: 'Nome',
@@ -62,7 +56,7 @@ export const settings: Messages['settings'] = {
       title: 'Elimina i miei dati',
       message:
         'Il tuo accesso a %{hostel} termina subito. Il tuo nome, le foto e tutto ciò che hai scritto verranno cancellati. Non si può annullare.',
-      confirm: 'Elimina i miei dati',
+      confirm: 'Elimina definitivamente',
     },
     scheduled: 'Tutti i dati di questo ostello verranno cancellati in data %{date}.',
     cancel: "Annulla l'eliminazione",

@@ -15,6 +15,7 @@ export function ChangeTemporaryPasswordScreen() {
 
   return (
     <FormScreen
+      icon="lock-closed"
       title={t('auth.change.title')}
       subtitle={`${user.displayName}, ${hostel.name}`}
       footer={

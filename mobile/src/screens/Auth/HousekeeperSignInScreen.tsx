@@ -27,6 +27,7 @@ export function HousekeeperSignInScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const rememberedCode = useDeviceStore((state) => state.hostelCode);
+  const hasRecentLogins = useDeviceStore((state) => state.recentLogins.length > 0);
   const form = useZodForm(schema, { code: rememberedCode, username: '', password: '' });
   const [code, username] = useWatch({ control: form.control, name: ['code', 'username'] });
   const getErrorMessage = useSignInErrorMessage(t('errors.codes.invalid_credentials'));
@@ -42,6 +43,7 @@ export function HousekeeperSignInScreen() {
 
   return (
     <FormScreen
+      icon={hasRecentLogins ? undefined : 'sparkles'}
       title={t('auth.signIn')}
       subtitle={t('auth.housekeeper.subtitle')}
       onBack={navigation.goBack}

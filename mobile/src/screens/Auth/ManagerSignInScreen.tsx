@@ -34,6 +34,7 @@ export function ManagerSignInScreen() {
 
   return (
     <FormScreen
+      icon="key"
       title={t('auth.signIn')}
       subtitle={t('auth.manager.subtitle')}
       onBack={navigation.goBack}
@@ -58,6 +59,12 @@ export function ManagerSignInScreen() {
         onSubmitEditing={submit}
       />
       <FormError control={form.control} />
+      <Button
+        variant="plain"
+        size="small"
+        label={t('auth.manager.forgotPassword')}
+        onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+      />
       <Group title={t('auth.manager.newHere')}>
         <ListRow
           leading={<IconCircle icon="business" />}

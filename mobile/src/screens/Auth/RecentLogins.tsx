@@ -64,7 +64,7 @@ function LoginTile({ login, isSelected, onSelect }: TileProps) {
         style={[styles.tile, isSelected && styles.selectedTile]}
       >
         <Avatar name={displayName} />
-        <View>
+        <View style={styles.names}>
           <AppText variant="bodyStrong" numberOfLines={1}>
             {displayName}
           </AppText>
@@ -95,7 +95,7 @@ const useStyles = createStyles((colors) => ({
     flexGrow: 1,
     alignItems: 'flex-start',
     gap: spacing.xs,
-    minWidth: 148,
+    minWidth: 164,
     maxWidth: 220,
     padding: spacing.sm,
     borderRadius: radius.card,
@@ -103,6 +103,7 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.surface,
     backgroundColor: colors.surface,
   },
+  names: { maxWidth: 136 },
   selectedTile: { borderColor: colors.primary },
   remove: { position: 'absolute', top: 2, right: 2 },
 }));

@@ -4,7 +4,7 @@ import { updateHostel } from '../../api/account';
 import { LanguageField } from '../../components/LanguageField';
 import { ConfirmSheet } from '../../components/ui';
 import { useTranslation, type Language } from '../../locales';
-import { setHostel } from './setHostel';
+import { setHostel } from '../../stores/setHostel';
 
 type Props = { language: Language; onClose: () => void };
 

@@ -6,8 +6,8 @@ import { NameSheet } from '../../components/NameSheet';
 import { Group, Icon, ListRow, showToast } from '../../components/ui';
 import { useAccount } from '../../hooks/useAccount';
 import { LANGUAGE_NAMES, useTranslation } from '../../locales';
+import { setHostel } from '../../stores/setHostel';
 import { DefaultLanguageSheet } from './DefaultLanguageSheet';
-import { setHostel } from './setHostel';
 import { getTimeZoneCity } from './timeZones';
 import { TimeZoneSheet } from './TimeZoneSheet';
 

@@ -8,6 +8,7 @@ import { useTranslation } from '../../locales';
 import { sizes, spacing } from '../../theme';
 import { HostelSettings } from './HostelSettings';
 import { PersonalSettings } from './PersonalSettings';
+import { PrivacySettings } from './PrivacySettings';
 import { SignOutButton } from './SignOutButton';
 
 export function SettingsScreen() {
@@ -21,6 +22,7 @@ export function SettingsScreen() {
         <ProfileCard />
         <PersonalSettings />
         <HostelSettings />
+        <PrivacySettings />
         <SignOutButton />
         <AppText variant="secondary" color="textSecondary" align="center">
           {t('settings.version', { version: Constants.expoConfig?.version ?? '' })}

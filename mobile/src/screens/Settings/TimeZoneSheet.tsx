@@ -18,7 +18,7 @@ import {
   useTranslation,
 } from '../../locales';
 import { getServerTime } from '../../stores/clock';
-import { setHostel } from './setHostel';
+import { setHostel } from '../../stores/setHostel';
 import { getTimeZoneCity, searchTimeZones } from './timeZones';
 
 type Props = { timeZone: string; onClose: () => void };

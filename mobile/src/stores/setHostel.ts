@@ -1,5 +1,5 @@
-import type { Hostel } from '../../api/types';
-import { setAccount, useSessionStore } from '../../stores/sessionStore';
+import type { Hostel } from '../api/types';
+import { setAccount, useSessionStore } from './sessionStore';
 
 /** Puts the hostel that the server returned into the signed-in account. */
 export function setHostel(hostel: Hostel): void {
