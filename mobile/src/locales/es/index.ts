@@ -9,6 +9,7 @@ import { inbox } from './inbox';
 import { liveBoard } from './liveBoard';
 import { maintenance } from './maintenance';
 import { myRooms } from './myRooms';
+import { notes } from './notes';
 import { reports } from './reports';
 import { requests } from './requests';
 import { roomDetail } from './roomDetail';
@@ -29,6 +30,7 @@ export const es = {
   liveBoard,
   maintenance,
   myRooms,
+  notes,
   reports,
   requests,
   roomDetail,

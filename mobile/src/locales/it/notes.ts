@@ -1,0 +1,14 @@
+import type { Messages } from '../types';
+
+export const notes: Messages['notes'] = {
+  presets: {
+    guestStillHere: 'Ospite ancora in camera',
+    belongingsLeft: 'Oggetti dimenticati',
+    outOfLinen: 'Biancheria finita',
+    somethingBroken: "C'è qualcosa di rotto",
+  },
+  photo: {
+    openHint: 'Apre la foto a schermo intero',
+    failed: 'Impossibile caricare la foto',
+  },
+};
