@@ -5,6 +5,7 @@ from itertools import cycle
 
 from sqlalchemy import select
 
+from dev.demo_activity import add_earlier_days, add_reports
 from topsheet.extensions import db
 from topsheet.models import (
     BedState,
@@ -90,12 +91,16 @@ def _seed_hostel(demo: DemoHostel) -> None:
             return team.create_user(write, role, name, credential, **login)
 
         manager = create_login(Role.MANAGER, "Elena V.", email=demo.manager_email)
+        rooms_by_housekeeper = {}
         for (username, name), (floor_name, bed_counts) in zip(
             HOUSEKEEPERS.items(), BUILDING.items(), strict=True
         ):
             housekeeper = create_login(Role.HOUSEKEEPER, name, username=username)
             floor_rooms = _create_floor(write, floor_name, bed_counts)
             _start_morning(write, manager, housekeeper, floor_rooms)
+            rooms_by_housekeeper[housekeeper] = floor_rooms
+        add_earlier_days(write, rooms_by_housekeeper)
+        add_reports(write, rooms_by_housekeeper)
 
 
 def _create_floor(write: HostelWrite, name: str, bed_counts: dict[str, int]) -> list[Room]:

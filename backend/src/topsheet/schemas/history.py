@@ -1,3 +1,4 @@
+import datetime
 from typing import Any
 
 from marshmallow import ValidationError, fields, validate, validates_schema
@@ -5,6 +6,9 @@ from marshmallow import ValidationError, fields, validate, validates_schema
 from topsheet.schemas.account import PersonSchema
 from topsheet.schemas.base import ResponseSchema, Schema
 from topsheet.schemas.report import ExtraTimeSchema, NoteSchema
+
+# Keeps the days before a requested date within the calendar.
+EARLIEST_DATE = datetime.date(2000, 1, 1)
 
 
 class CleaningSchema(ResponseSchema):
@@ -41,8 +45,7 @@ class DayCountSchema(ResponseSchema):
 
 class DayHistorySchema(ResponseSchema):
     date = fields.Date()
-    first_date = fields.Date(metadata={"description": "The hostel's first day."})
-    last_date = fields.Date(metadata={"description": "The hostel's current day."})
+    board_date = fields.Date(metadata={"description": "The hostel's current day."})
     day_counts = fields.List(
         fields.Nested(DayCountSchema),
         metadata={"description": "Beds cleaned on each of seven days that include date."},
@@ -52,7 +55,7 @@ class DayHistorySchema(ResponseSchema):
 
 
 class HistoryQuerySchema(Schema):
-    date = fields.Date(metadata={"description": "Defaults to the hostel's current day."})
+    date = fields.Date(validate=validate.Range(min=EARLIEST_DATE), metadata={"description": "Defaults to the hostel's current day."})
 
 
 class HistoryExportQuerySchema(Schema):

@@ -8,7 +8,6 @@ from uuid import UUID
 
 from sqlalchemy.orm import joinedload
 
-from topsheet.clock import get_local_date
 from topsheet.errors import ApiError, ErrorCode
 from topsheet.extensions import db
 from topsheet.models import ExtraTime, Hostel, Note, User
@@ -56,8 +55,7 @@ class PersonWork:
 
 @dataclass(frozen=True)
 class DayHistory:
-    first_date: date
-    last_date: date
+    board_date: date
     date: date
     day_counts: Sequence[DayCount]
     work: Sequence[PersonWork]
@@ -65,23 +63,15 @@ class DayHistory:
 
 
 def load_history(hostel: Hostel, day: date) -> DayHistory:
-    first_date = get_first_date(hostel)
-    if not first_date <= day <= hostel.board_date:
-        message = f"date must be between {first_date} and {hostel.board_date}."
-        raise ApiError(422, ErrorCode.VALIDATION_FAILED, message, field_errors={"date": message})
+    if day > hostel.board_date:
+        raise ApiError(409, ErrorCode.STALE_DATE, f"date {day} has not begun.")
     return DayHistory(
         date=day,
-        first_date=first_date,
-        last_date=hostel.board_date,
+        board_date=hostel.board_date,
         day_counts=_load_day_counts(hostel, day),
         work=load_work(hostel, day),
         notes=load_notes(hostel, day),
     )
-
-
-def get_first_date(hostel: Hostel) -> date:
-    # After a change of time zone, the local date of the creation can be ahead of the board.
-    return min(get_local_date(hostel.created_at, hostel.time_zone), hostel.board_date)
 
 
 def load_work(hostel: Hostel, day: date) -> list[PersonWork]:
