@@ -13,6 +13,7 @@ from dev.storage import create_database_if_missing, drop_storage
 from tests.support.client import Client
 from tests.support.events import EventRecorder
 from tests.support.hostel import SampleHostel
+from tests.support.mail import RecordingMailer
 from topsheet.app import create_app
 from topsheet.config import load_config
 from topsheet.extensions import db
@@ -108,3 +109,10 @@ def events(redis, config):
     recorder = EventRecorder(redis, config)
     yield recorder
     recorder.subscription.close()
+
+
+@pytest.fixture
+def mailer(app, monkeypatch):
+    recorder = RecordingMailer()
+    monkeypatch.setitem(app.extensions, "mailer", recorder)
+    return recorder

@@ -13,3 +13,15 @@ def test_missing_variable_stops_the_server_by_name(name):
 def test_short_secret_key_stops_the_server():
     with pytest.raises(SystemExit, match="SECRET_KEY must have at least 32"):
         load_config({**DEFAULT_ENVIRONMENT, "SECRET_KEY": "secret"})
+
+
+def test_unknown_smtp_scheme_stops_the_server():
+    with pytest.raises(SystemExit, match="SMTP_URL must start with one of smtp://"):
+        load_config({**DEFAULT_ENVIRONMENT, "SMTP_URL": "mail.example.com"})
+
+
+@pytest.mark.parametrize(("scheme", "expected_port"), [("smtp+starttls", 587), ("smtps", 465)])
+def test_smtp_port_follows_the_scheme(scheme, expected_port):
+    config = load_config({**DEFAULT_ENVIRONMENT, "SMTP_URL": f"{scheme}://mail.example.com"})
+
+    assert config.smtp_url.port == expected_port

@@ -5,6 +5,7 @@ from types import SimpleNamespace
 import pytest
 from sqlalchemy import select
 
+from tests.support.plans import set_plan
 from tests.test_permissions import PERMISSIONS
 from topsheet.extensions import db
 from topsheet.models import Base
@@ -38,6 +39,7 @@ CASES = [
         lambda own, other: (None, {"changes": [{"bedId": other.bed, "state": "stayOver"}]}),
     ),
     ("PUT /beds/:id/label", lambda own, other: (other.bed, {"label": "Z"})),
+    ("PATCH /maintenance-tickets/:id", lambda own, other: (other.ticket, {"status": "fixed"})),
     ("DELETE /beds/:id", lambda own, other: (other.bed, None)),
     ("POST /assignments", lambda own, other: (None, build_assignment(other.user, own.room))),
     ("POST /assignments", lambda own, other: (None, build_assignment(own.user, other.room))),
@@ -54,7 +56,10 @@ def populate_hostel(hostel):
     room = hostel.create_room()
     housekeeper = hostel.create_housekeeper()
     hostel.assign(housekeeper, room)
+    set_plan(hostel.app, hostel.code, "pro")
+    housekeeper.post("/notes", {"roomId": room.id, "text": "Tap drips", "maintenance": True})
     return SimpleNamespace(
+        ticket=hostel.manager.get("/maintenance-tickets")["tickets"][0]["id"],
         housekeeper=housekeeper,
         user=housekeeper.id,
         floor=hostel.floor_id,

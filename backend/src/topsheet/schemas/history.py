@@ -55,7 +55,10 @@ class DayHistorySchema(ResponseSchema):
 
 
 class HistoryQuerySchema(Schema):
-    date = fields.Date(validate=validate.Range(min=EARLIEST_DATE), metadata={"description": "Defaults to the hostel's current day."})
+    date = fields.Date(
+        validate=validate.Range(min=EARLIEST_DATE),
+        metadata={"description": "Defaults to the hostel's current day."},
+    )
 
 
 class HistoryExportQuerySchema(Schema):
