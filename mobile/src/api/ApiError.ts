@@ -26,6 +26,11 @@ export class ApiError extends Error {
   get isTransient(): boolean {
     return this.status === null || this.status >= 500 || [408, 429].includes(this.status);
   }
+
+  /** Whether the same request can succeed after the next sign-in or password change. */
+  get isSessionError(): boolean {
+    return this.status === 401 || this.errorCode === 'password_change_required';
+  }
 }
 
 /** Whether `code` says that the server refused a token. */

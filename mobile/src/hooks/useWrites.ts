@@ -9,3 +9,8 @@ export function usePendingWrites(): PendingWrite[] {
 export function useWaitingWriteCount(): number {
   return useWriteQueueStore((state) => countWaitingChanges(state.writes));
 }
+
+/** The uploaded fraction of a write's photo, or null unless it is uploading. */
+export function useUploadProgress(writeId: string): number | null {
+  return useWriteQueueStore(({ upload }) => (upload?.writeId === writeId ? upload.fraction : null));
+}

@@ -1,18 +1,25 @@
 import { randomUUID } from 'expo-crypto';
 
+import type { ExtraTimeInput, NoteInput, RoomRequestInput } from '../api/queuedWrites';
 import type { BedChange, BedValue } from '../api/types';
-import type { BedName, WriteContent } from '../domain/pendingWrite';
+import { isQueued, type BedName, type WriteContent } from '../domain/pendingWrite';
 import { updateIsEarlierDay, useBoardStore } from './boardStore';
 import { getBoardView } from './boardViewStore';
 import { getServerTime } from './clock';
 import { addNotice } from './noticeStore';
 import { appendWrite, useWriteQueueStore } from './writeQueueStore';
 
+interface WriteOptions {
+  photoId?: string | null;
+  /** The times of the writes whose effect the user saw. */
+  seenTimes?: string[];
+}
+
 /** Stamps `content` later than every waiting write and than each of `seenTimes`, and queues it. */
-function enqueueWrite(content: WriteContent, seenTimes: string[] = []): void {
+function enqueueWrite(content: WriteContent, { photoId, seenTimes = [] }: WriteOptions = {}): void {
   const waitingTimes = useWriteQueueStore
     .getState()
-    .writes.filter((write) => write.status === 'queued')
+    .writes.filter(isQueued)
     .map((write) => write.occurredAt);
   const time = [...waitingTimes, ...seenTimes].reduce(
     (latest, earlierTime) => Math.max(latest, Date.parse(earlierTime) + 1),
@@ -24,6 +31,7 @@ function enqueueWrite(content: WriteContent, seenTimes: string[] = []): void {
     boardDate: useBoardStore.getState().board?.date,
     occurredAt: new Date(time).toISOString(),
     status: 'queued',
+    photo: photoId ? { id: photoId, url: null, failureCount: 0 } : null,
     serverErrorCount: 0,
     rejections: [],
   });
@@ -45,10 +53,28 @@ export function writeBedChanges(changes: BedChange[]): boolean {
       if (bed.writtenAt) seenTimes.push(bed.writtenAt);
     }
   }
-  enqueueWrite({ kind: 'beds', changes, bedNames }, seenTimes);
+  enqueueWrite({ kind: 'beds', changes, bedNames }, { seenTimes });
   return true;
 }
 
 export function writeBeds(bedIds: readonly string[], value: BedValue): boolean {
   return writeBedChanges(bedIds.map((bedId) => ({ bedId, ...value })));
+}
+
+function getRoomName(roomId: string): string {
+  return getBoardView()?.roomsById.get(roomId)?.name ?? '';
+}
+
+/** The queue takes over the file `photoId`, and deletes it when the write leaves the queue. */
+export function addNote(body: NoteInput, photoId: string | null = null): void {
+  enqueueWrite({ kind: 'note', body, roomName: getRoomName(body.roomId) }, { photoId });
+}
+
+export function addExtraTime(body: ExtraTimeInput): void {
+  enqueueWrite({ kind: 'extraTime', body, roomName: getRoomName(body.roomId) });
+}
+
+/** The queue takes over the file `photoId`, and deletes it when the write leaves the queue. */
+export function addRoomRequest(body: RoomRequestInput, photoId: string | null = null): void {
+  enqueueWrite({ kind: 'request', body }, { photoId });
 }

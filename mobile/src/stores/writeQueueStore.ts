@@ -1,8 +1,9 @@
 import { create } from 'zustand';
 
-import { isQueued, type PendingWrite, type Rejection } from '../domain/pendingWrite';
+import { isSendable, type PendingWrite, type Rejection } from '../domain/pendingWrite';
+import { getServices } from '../services/registry';
 import { addNotice } from './noticeStore';
-import { ignoreStorageError, removeValues } from './storage';
+import { ignoreStorageError, removeValues, waitForStorage } from './storage';
 import { deleteWrite, loadWrites, saveWrite } from './writeStorage';
 
 interface WriteQueueState {
@@ -11,19 +12,22 @@ interface WriteQueueState {
   writes: PendingWrite[];
   /** Whether a write has failed or been slow since the queue was last empty. */
   isDelayed: boolean;
+  /** The running photo upload. */
+  upload: { writeId: string; fraction: number } | null;
 }
 
 export const useWriteQueueStore = create<WriteQueueState>(() => ({
   authorId: null,
   writes: [],
   isDelayed: false,
+  upload: null,
 }));
 
 const { getState, setState } = useWriteQueueStore;
 
 export async function restoreWriteQueue(authorId: string): Promise<void> {
   const { writes, corruptKeys } = await loadWrites(authorId);
-  setState({ authorId, writes, isDelayed: writes.some(isQueued) });
+  setState({ authorId, writes, isDelayed: writes.some(isSendable) });
   if (corruptKeys.length > 0) addNotice({ kind: 'writeUnreadable' });
   await Promise.all(corruptKeys.map(removeValues)).catch(ignoreStorageError);
 }
@@ -33,12 +37,20 @@ export function findWrite(writeId: string): PendingWrite | undefined {
 }
 
 function setWrites(writes: PendingWrite[]): void {
-  setState(({ isDelayed }) => ({ writes, isDelayed: isDelayed && writes.some(isQueued) }));
+  setState(({ isDelayed }) => ({ writes, isDelayed: isDelayed && writes.some(isSendable) }));
 }
 
 /** A write that cannot be stored is still sent, so the user is only warned. */
 function persistWrite(authorId: string, write: PendingWrite): void {
   saveWrite(authorId, write).catch(() => addNotice({ kind: 'storageFailed' }));
+}
+
+/** Deletes the file once no stored write refers to it. */
+function deletePhoto({ photo }: PendingWrite): void {
+  if (!photo) return;
+  waitForStorage()
+    .then(() => getServices().photoStore.remove(photo.id))
+    .catch(ignoreStorageError);
 }
 
 export function appendWrite(write: PendingWrite): void {
@@ -63,6 +75,7 @@ export function removeWrite(writeId: string): void {
   const write = findWrite(writeId);
   if (!authorId || !write) return;
   deleteWrite(authorId, writeId).catch(ignoreStorageError);
+  deletePhoto(write);
   setWrites(writes.filter((other) => other !== write));
 }
 
@@ -73,6 +86,20 @@ export function rejectWrite(writeId: string, rejections: Rejection[]): void {
   if (write) addNotice({ kind: 'writeRejected', write });
 }
 
+/** Returns a draft to the queue, with a new set of upload attempts. */
+export function retryUpload(writeId: string): void {
+  const photo = findWrite(writeId)?.photo;
+  if (!photo) return;
+  updateWrite(writeId, { status: 'queued', photo: { id: photo.id, url: null, failureCount: 0 } });
+}
+
+export function sendWithoutPhoto(writeId: string): void {
+  const write = findWrite(writeId);
+  if (!write) return;
+  updateWrite(writeId, { status: 'queued', photo: null });
+  deletePhoto(write);
+}
+
 export function markQueueDelayed(): void {
-  setState(({ writes }) => ({ isDelayed: writes.some(isQueued) }));
+  setState(({ writes }) => ({ isDelayed: writes.some(isSendable) }));
 }

@@ -1,11 +1,8 @@
 import { HttpStatusCode } from 'axios';
 
 import { toApiError, type ApiError } from '../api/ApiError';
-import { updateBeds } from '../api/beds';
-import type { BedWriteResult } from '../api/types';
-import { groupBy } from '../domain/collections';
-import { isQueued, type PendingWrite, type Rejection } from '../domain/pendingWrite';
-import { receiveBeds, refreshBoard } from '../stores/boardStore';
+import { isSendable, type PendingWrite } from '../domain/pendingWrite';
+import { refreshBoard } from '../stores/boardStore';
 import { waitForStorage } from '../stores/storage';
 import {
   markQueueDelayed,
@@ -14,41 +11,14 @@ import {
   updateWrite,
   useWriteQueueStore,
 } from '../stores/writeQueueStore';
+import { sendWrite } from './sendWrite';
 import type { StepResult } from './worker';
 
 /** A write that is answered within this time never shows the "pending sync" mark. */
 const SLOW_WRITE_MS = 2000;
 
-function getRejections({ outcomes }: BedWriteResult): Rejection[] {
-  return [...groupBy(outcomes, ({ outcome }) => outcome)].flatMap(([reason, group]) =>
-    reason === 'applied' ? [] : [{ reason, bedIds: group.map(({ bedId }) => bedId) }],
-  );
-}
-
-/** Sends `write` and stores the result. Resolves with the parts that did not count. */
-async function sendWrite(write: PendingWrite): Promise<Rejection[]> {
-  const { id: idempotencyKey, boardDate, occurredAt } = write;
-  const result = await updateBeds({
-    changes: write.changes,
-    idempotencyKey,
-    boardDate,
-    occurredAt,
-  });
-  await receiveBeds(result);
-  // The result omits the beds that the user no longer holds.
-  if (result.beds.length < write.changes.length) void refreshBoard();
-  return getRejections(result);
-}
-
-/** Whether `error` concerns the session, so that the write can succeed after the next sign-in. */
-export function isSessionError(error: ApiError): boolean {
-  return (
-    error.status === HttpStatusCode.Unauthorized || error.errorCode === 'password_change_required'
-  );
-}
-
 function handleFailure(write: PendingWrite, error: ApiError): StepResult {
-  if (error.isTransient || isSessionError(error)) {
+  if (error.isTransient || error.isSessionError) {
     markQueueDelayed();
     if (error.status === HttpStatusCode.InternalServerError) {
       updateWrite(write.id, { serverErrorCount: write.serverErrorCount + 1 });
@@ -61,9 +31,9 @@ function handleFailure(write: PendingWrite, error: ApiError): StepResult {
   return 'done';
 }
 
-/** Sends the oldest queued write, once it is in storage. */
+/** Sends the oldest sendable write, once it is in storage. */
 export async function replayNextWrite(signal: AbortSignal): Promise<StepResult> {
-  const write = useWriteQueueStore.getState().writes.find(isQueued);
+  const write = useWriteQueueStore.getState().writes.find(isSendable);
   if (!write) return 'idle';
   const slowWriteTimer = setTimeout(markQueueDelayed, SLOW_WRITE_MS);
   try {

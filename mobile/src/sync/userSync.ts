@@ -1,9 +1,11 @@
 import { AppState } from 'react-native';
 
+import { isBlocked } from '../domain/pendingWrite';
 import { getServices } from '../services/registry';
 import { receiveBeds } from '../stores/boardStore';
 import { useConnectionStore } from '../stores/connectionStore';
 import { useWriteQueueStore } from '../stores/writeQueueStore';
+import { uploadNextPhoto } from './photoUpload';
 import { createPoller } from './poller';
 import { replayNextWrite } from './replay';
 import { openSocket, subscribeToEvent } from './socket';
@@ -13,7 +15,7 @@ import { createWorker } from './worker';
 export function startUserSync(): () => void {
   const abortController = new AbortController();
   const { signal } = abortController;
-  const workers = [createWorker(() => replayNextWrite(signal), signal)];
+  const workers = [replayNextWrite, uploadNextPhoto].map((runStep) => createWorker(runStep, signal));
   const poller = createPoller(signal);
   const socket = openSocket(catchUp, signal);
 
@@ -43,9 +45,9 @@ export function startUserSync(): () => void {
       if (state.isOnline && !previous.isOnline) retryWrites();
     }),
     useWriteQueueStore.subscribe((state, previous) => {
-      // A discarded write may be the one whose backoff holds up the others.
-      if (state.writes.length < previous.writes.length) retryWrites();
-      else workers.forEach((worker) => worker.wake());
+      // The backoff of a discarded write must not hold up the others.
+      if (previous.writes.filter(isBlocked).length > state.writes.filter(isBlocked).length) retryWrites();
+      else if (state.writes !== previous.writes) workers.forEach((worker) => worker.wake());
     }),
   ];
   catchUp();

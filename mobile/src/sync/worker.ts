@@ -10,7 +10,7 @@ export interface Worker {
 }
 
 /** Runs `runStep` serially until it is idle, with backoff after a failure, until `signal` aborts. */
-export function createWorker(runStep: () => Promise<StepResult>, signal: AbortSignal): Worker {
+export function createWorker(runStep: (signal: AbortSignal) => Promise<StepResult>, signal: AbortSignal): Worker {
   let isRunning = false;
   let isWakeRequested = false;
   let failureCount = 0;
@@ -24,7 +24,7 @@ export function createWorker(runStep: () => Promise<StepResult>, signal: AbortSi
   async function run(): Promise<void> {
     isRunning = true;
     isWakeRequested = false;
-    const result = await runStep();
+    const result = await runStep(signal);
     isRunning = false;
     if (signal.aborted) return;
     if (result === 'failed') {

@@ -1,1 +1,49 @@
-export const sync = {};
+export const sync = {
+  pill: {
+    offline: 'Offline',
+    offlineWithCount: {
+      one: 'Offline · %{count} change waiting',
+      other: 'Offline · %{count} changes waiting',
+    },
+    sending: { one: 'Sending %{count} change', other: 'Sending %{count} changes' },
+    notSaved: { one: '%{count} not saved', other: '%{count} not saved' },
+  },
+  notSaved: 'Not saved',
+  notSavedSubtitle: 'Only on this phone',
+  titles: {
+    cleaned: { one: '%{count} bed marked clean', other: '%{count} beds marked clean' },
+    changed: { one: '%{count} bed changed', other: '%{count} beds changed' },
+    note: 'Note for %{room}',
+    extraTime: '%{minutes} extra minutes for %{room}',
+    request: 'Request for an extra room',
+  },
+  moreRooms: { one: 'and %{count} more room', other: 'and %{count} more rooms' },
+  reasons: {
+    superseded: 'Someone made a newer change.',
+    expired: "The day had ended. It is kept in that day's history only.",
+    bedsForbidden: 'Reassigned or deleted in the meantime.',
+    roomForbidden: 'The room was reassigned or deleted in the meantime.',
+  },
+  blocked: 'The server keeps failing on this change, and later changes wait behind it.',
+  uploading: 'Uploading photo, %{percent}%',
+  uploadFailed: 'Upload failed – retry',
+  sendWithoutPhoto: 'Send without photo',
+  copyText: 'Copy text',
+  copied: 'Text copied',
+  dismiss: 'Dismiss',
+  dismissAll: 'Dismiss all',
+  discard: 'Discard',
+  discardTitle: 'Discard this?',
+  discardMessage: '“%{title}” will not be sent.',
+  notices: {
+    writeRejected: 'Not saved: %{subject}. %{reason}',
+    sessionEnded: {
+      one: 'You were signed out. %{count} change stays on this phone until you sign in again.',
+      other: 'You were signed out. %{count} changes stay on this phone until you sign in again.',
+    },
+    dayEnded: "This list is from an earlier day. Connect to load today's.",
+    storageFailed: "This phone's storage is full. Keep the app open until your changes are sent.",
+    uploadFailed: "The photo couldn't be uploaded. Your draft is kept.",
+    writeUnreadable: "A change saved on this phone couldn't be read. Check your beds.",
+  },
+};
