@@ -2,6 +2,7 @@ import type {
   Account,
   Assignment,
   Bed,
+  BedChange,
   Board,
   Floor,
   Hostel,
@@ -11,6 +12,7 @@ import type {
   Session,
   User,
 } from '../api/types';
+import type { PendingWrite, WriteContent } from '../domain/pendingWrite';
 
 export function buildFloor(overrides: Partial<Floor> = {}): Floor {
   return { id: 'floor-1', name: 'Ground floor', level: 0, ...overrides };
@@ -139,4 +141,26 @@ export function buildAccount(options: AccountOptions = {}): Account {
 
 export function buildSession(options: AccountOptions = {}): Session {
   return { ...buildAccount(options), accessToken: 'access-token', refreshToken: 'refresh-token' };
+}
+
+type WriteOverrides = Partial<Omit<PendingWrite, 'kind'>>;
+
+export function buildWrite(content: WriteContent, overrides: WriteOverrides = {}): PendingWrite {
+  return {
+    ...content,
+    id: 'write-1',
+    boardDate: '2027-01-10',
+    occurredAt: '2027-01-10T09:00:00.000Z',
+    status: 'queued',
+    photo: null,
+    serverErrorCount: 0,
+    rejections: [],
+    ...overrides,
+  };
+}
+
+/** A write to beds of the default board. */
+export function buildBedsWrite(changes: BedChange[], overrides?: WriteOverrides): PendingWrite {
+  const names = buildBoard().beds.map(({ id, label }) => [id, { roomName: 'Dorm 1', label }]);
+  return buildWrite({ kind: 'beds', changes, bedNames: Object.fromEntries(names) }, overrides);
 }
