@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { queryClient } from './api/queryClient';
+import { SyncNotices } from './components/sync/SyncNotices';
 import { ToastHost } from './components/ui';
 import { useLanguage } from './hooks/useLanguage';
 import { TranslationProvider } from './locales';
@@ -46,6 +47,7 @@ export function App({ services }: { services: Services }) {
               <RootNavigator account={account} />
             </ErrorBoundary>
             <ToastHost />
+            <SyncNotices />
             <StatusBar style="auto" />
           </TranslationProvider>
         </QueryClientProvider>

@@ -8,7 +8,7 @@ export function toPendingBed<T extends Bed>(bed: T): T {
   return { ...bed, cleanStatus: 'pending', isUnused: false, cleanedAt: null, cleanedById: null };
 }
 
-function applyState(bed: Bed, state: BedState): Bed {
+export function applyState(bed: Bed, state: BedState): Bed {
   const wasSleptIn =
     (bed.state === 'stayOver' && state !== 'stayOver') ||
     (bed.isUnused && (state === 'toClean' || state === 'lateCheckout'));

@@ -3,6 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import type { Account } from '../api/types';
+import { SyncStatus } from '../components/sync/SyncStatus';
 import { ChangeTemporaryPasswordScreen } from '../screens/Auth/ChangeTemporaryPasswordScreen';
 import { ForgotPasswordScreen } from '../screens/Auth/ForgotPasswordScreen';
 import { HousekeeperSignInScreen } from '../screens/Auth/HousekeeperSignInScreen';
@@ -85,6 +86,7 @@ export function RootNavigator({ account }: { account: Account | null }) {
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {getScreens(account)}
         </Stack.Navigator>
+        {account && !account.mustChange && <SyncStatus />}
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

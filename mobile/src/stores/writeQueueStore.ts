@@ -86,6 +86,11 @@ export function rejectWrite(writeId: string, rejections: Rejection[]): void {
   if (write) addNotice({ kind: 'writeRejected', write });
 }
 
+export function markUploadFailed(writeId: string): void {
+  updateWrite(writeId, { status: 'draft' });
+  addNotice({ kind: 'uploadFailed' });
+}
+
 /** Returns a draft to the queue, with a new set of upload attempts. */
 export function retryUpload(writeId: string): void {
   const photo = findWrite(writeId)?.photo;

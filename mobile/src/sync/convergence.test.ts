@@ -120,7 +120,9 @@ function expectAppliedOnceOrReported({ phone, writes }: Run): void {
   const log = phone.server.hostel.log.filter((entry) => entry.authorId === MARIA_ID);
   const receivedKeys = [...new Set(log.map((entry) => entry.idempotencyKey))];
   // The server received only the user's own keys, in the user's order.
-  expect(receivedKeys).toEqual(writes.map(({ id }) => id).filter((id) => receivedKeys.includes(id)));
+  expect(receivedKeys).toEqual(
+    writes.map(({ id }) => id).filter((id) => receivedKeys.includes(id)),
+  );
 
   for (const { id, changes } of writes) {
     const appliedBedIds = log
@@ -136,22 +138,27 @@ function expectAppliedOnceOrReported({ phone, writes }: Run): void {
 
 function expectScreenEqualsServer({ phone }: Run): void {
   const serverBeds = phone.server.hostel.getVisibleBeds(MARIA_ID);
-  expect(phone.getBeds()).toMatchObject(serverBeds.map((bed) => ({ ...bed, isPendingSync: false })));
+  expect(phone.getBeds()).toMatchObject(
+    serverBeds.map((bed) => ({ ...bed, isPendingSync: false })),
+  );
   expect(phone.getWrites().filter((write) => write.status !== 'rejected')).toEqual([]);
 }
 
 it('applies each write once or reports it, and ends with the screen equal to the server', async () => {
-  const property = fc.asyncProperty(fc.array(step, { maxLength: 40, size: 'max' }), async (steps) => {
-    const run: Run = { phone: await SimulatedPhone.install(), writes: [] };
-    try {
-      run.phone.server.isHoldingEvents = true;
-      for (const nextStep of steps) await nextStep.execute(run);
-      await letRecover(run.phone);
-      expectAppliedOnceOrReported(run);
-      expectScreenEqualsServer(run);
-    } finally {
-      await run.phone.uninstall();
-    }
-  });
+  const property = fc.asyncProperty(
+    fc.array(step, { maxLength: 40, size: 'max' }),
+    async (steps) => {
+      const run: Run = { phone: await SimulatedPhone.install(), writes: [] };
+      try {
+        run.phone.server.isHoldingEvents = true;
+        for (const nextStep of steps) await nextStep.execute(run);
+        await letRecover(run.phone);
+        expectAppliedOnceOrReported(run);
+        expectScreenEqualsServer(run);
+      } finally {
+        await run.phone.uninstall();
+      }
+    },
+  );
   await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT });
 }, 600_000);

@@ -55,8 +55,14 @@ describe('notes and extra time', () => {
     await phone.restart();
     await phone.setOnline(true);
 
-    expect(getBodies('POST /notes').at(-1)).toEqual({ roomId: 'room-1', text: 'Tap drips', ...noteStamp });
-    expect(getBodies('POST /extra-time')).toEqual([{ roomId: 'room-1', minutes: 15, ...extraTimeStamp }]);
+    expect(getBodies('POST /notes').at(-1)).toEqual({
+      roomId: 'room-1',
+      text: 'Tap drips',
+      ...noteStamp,
+    });
+    expect(getBodies('POST /extra-time')).toEqual([
+      { roomId: 'room-1', minutes: 15, ...extraTimeStamp },
+    ]);
     expect(phone.getWrites()).toEqual([]);
   });
 
@@ -146,6 +152,12 @@ describe('a photo', () => {
     expect(phone.getNotices()).toEqual([{ kind: 'uploadFailed' }]);
   });
 
+  it('leaves a draft when the server has deleted its upload', async () => {
+    phone.server.addFaults('POST /requests', errorReply(404, 'not_found', { field: 'photoUrl' }));
+    await sendRequestWithPhoto();
+    expect(phone.getWrites()).toMatchObject([{ status: 'draft' }]);
+  });
+
   it('leaves a draft when its file is gone', async () => {
     jest.spyOn(phone.services.photoStore, 'appendToForm').mockRejectedValue(new Error('No file'));
     await sendRequestWithPhoto();
@@ -161,7 +173,9 @@ describe('a draft', () => {
   });
 
   it('survives a restart without being sent', () => {
-    expect(phone.getWrites()).toMatchObject([{ status: 'draft', body: { message: 'Dorm 3 is free' } }]);
+    expect(phone.getWrites()).toMatchObject([
+      { status: 'draft', body: { message: 'Dorm 3 is free' } },
+    ]);
     expect(getBodies('POST /requests')).toEqual([]);
   });
 

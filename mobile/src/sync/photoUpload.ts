@@ -4,8 +4,7 @@ import { needsUpload, type PendingPhoto } from '../domain/pendingWrite';
 import { getServices } from '../services/registry';
 import { refreshBoard } from '../stores/boardStore';
 import { useConnectionStore } from '../stores/connectionStore';
-import { addNotice } from '../stores/noticeStore';
-import { updateWrite, useWriteQueueStore } from '../stores/writeQueueStore';
+import { markUploadFailed, updateWrite, useWriteQueueStore } from '../stores/writeQueueStore';
 import type { StepResult } from './worker';
 
 const MAX_RETRY_COUNT = 3;
@@ -35,10 +34,11 @@ async function isCausedByConnection(error: ApiError): Promise<boolean> {
 
 function recordFailure(writeId: string, photo: PendingPhoto, error: ApiError): StepResult {
   const failureCount = photo.failureCount + 1;
-  const canRetry = error.isTransient && failureCount <= MAX_RETRY_COUNT;
-  updateWrite(writeId, { status: canRetry ? 'queued' : 'draft', photo: { ...photo, failureCount } });
-  if (canRetry) return 'failed';
-  addNotice({ kind: 'uploadFailed' });
+  if (error.isTransient && failureCount <= MAX_RETRY_COUNT) {
+    updateWrite(writeId, { photo: { ...photo, failureCount } });
+    return 'failed';
+  }
+  markUploadFailed(writeId);
   return 'done';
 }
 

@@ -6,6 +6,7 @@ import { refreshBoard } from '../stores/boardStore';
 import { waitForStorage } from '../stores/storage';
 import {
   markQueueDelayed,
+  markUploadFailed,
   rejectWrite,
   removeWrite,
   updateWrite,
@@ -24,6 +25,11 @@ function handleFailure(write: PendingWrite, error: ApiError): StepResult {
       updateWrite(write.id, { serverErrorCount: write.serverErrorCount + 1 });
     }
     return 'failed';
+  }
+  if (error.details.field === 'photoUrl') {
+    // The server deletes an upload that no write refers to within 7 days.
+    markUploadFailed(write.id);
+    return 'done';
   }
   const bedIds = write.kind === 'beds' ? write.changes.map(({ bedId }) => bedId) : [];
   rejectWrite(write.id, [{ reason: error.errorCode, bedIds }]);

@@ -15,7 +15,9 @@ import { createWorker } from './worker';
 export function startUserSync(): () => void {
   const abortController = new AbortController();
   const { signal } = abortController;
-  const workers = [replayNextWrite, uploadNextPhoto].map((runStep) => createWorker(runStep, signal));
+  const workers = [replayNextWrite, uploadNextPhoto].map((runStep) =>
+    createWorker(runStep, signal),
+  );
   const poller = createPoller(signal);
   const socket = openSocket(catchUp, signal);
 
@@ -46,7 +48,8 @@ export function startUserSync(): () => void {
     }),
     useWriteQueueStore.subscribe((state, previous) => {
       // The backoff of a discarded write must not hold up the others.
-      if (previous.writes.filter(isBlocked).length > state.writes.filter(isBlocked).length) retryWrites();
+      if (previous.writes.filter(isBlocked).length > state.writes.filter(isBlocked).length)
+        retryWrites();
       else if (state.writes !== previous.writes) workers.forEach((worker) => worker.wake());
     }),
   ];

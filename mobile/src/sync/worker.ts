@@ -10,7 +10,10 @@ export interface Worker {
 }
 
 /** Runs `runStep` serially until it is idle, with backoff after a failure, until `signal` aborts. */
-export function createWorker(runStep: (signal: AbortSignal) => Promise<StepResult>, signal: AbortSignal): Worker {
+export function createWorker(
+  runStep: (signal: AbortSignal) => Promise<StepResult>,
+  signal: AbortSignal,
+): Worker {
   let isRunning = false;
   let isWakeRequested = false;
   let failureCount = 0;

@@ -13,7 +13,11 @@ export function DiscardButton({ write }: { write: PendingWrite }) {
 
   return (
     <>
-      <Button variant="dangerSoft" label={t('sync.discard')} onPress={() => setIsConfirming(true)} />
+      <Button
+        variant="dangerSoft"
+        label={t('sync.discard')}
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && (
         <ConfirmSheet
           title={t('sync.discardTitle')}

@@ -11,7 +11,9 @@ function getNoticeText(t: Translate, notice: Notice): string {
       const { write } = notice;
       return t('sync.notices.writeRejected', {
         subject: write.kind === 'beds' ? listBeds(t, write) : getWriteTitle(t, write),
-        reason: write.rejections.map((rejection) => explainRejection(t, write, rejection)).join(' '),
+        reason: write.rejections
+          .map((rejection) => explainRejection(t, write, rejection))
+          .join(' '),
       });
     }
     case 'sessionEnded':

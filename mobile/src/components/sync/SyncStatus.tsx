@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { countWaitingChanges, isQueued, needsAttention, type PendingWrite } from '../../domain/pendingWrite';
+import {
+  countWaitingChanges,
+  isQueued,
+  needsAttention,
+  type PendingWrite,
+} from '../../domain/pendingWrite';
 import { useFloatingBarOffset } from '../../hooks/useBottomSpace';
 import { usePendingWrites } from '../../hooks/useWrites';
 import { useTranslation } from '../../locales';

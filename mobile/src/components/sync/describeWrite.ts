@@ -1,6 +1,7 @@
 import { groupBy } from '../../domain/collections';
 import type { BedsWrite, PendingWrite, Rejection } from '../../domain/pendingWrite';
 import { translateError, type Translate } from '../../locales';
+import { describeNote } from '../describeNote';
 
 const MAX_LISTED_ROOMS = 3;
 
@@ -44,10 +45,8 @@ export function getWriteText(t: Translate, write: PendingWrite): string {
   switch (write.kind) {
     case 'beds':
       return '';
-    case 'note': {
-      const { preset, text } = write.body;
-      return [preset && t(`notes.presets.${preset}`), text].filter(Boolean).join('\n');
-    }
+    case 'note':
+      return describeNote(t, write.body);
     case 'extraTime':
       return write.body.reason ?? '';
     case 'request':

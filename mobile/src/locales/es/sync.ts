@@ -13,7 +13,10 @@ export const sync: Messages['sync'] = {
   notSaved: 'Sin guardar',
   notSavedSubtitle: 'Solo en este teléfono',
   titles: {
-    cleaned: { one: '%{count} cama marcada como limpia', other: '%{count} camas marcadas como limpias' },
+    cleaned: {
+      one: '%{count} cama marcada como limpia',
+      other: '%{count} camas marcadas como limpias',
+    },
     changed: { one: '%{count} cama modificada', other: '%{count} camas modificadas' },
     note: 'Nota para %{room}',
     extraTime: '%{minutes} minutos extra para %{room}',
@@ -41,10 +44,12 @@ export const sync: Messages['sync'] = {
     writeRejected: 'Sin guardar: %{subject}. %{reason}',
     sessionEnded: {
       one: 'Se cerró tu sesión. %{count} cambio se queda en este teléfono hasta que vuelvas a entrar.',
-      other: 'Se cerró tu sesión. %{count} cambios se quedan en este teléfono hasta que vuelvas a entrar.',
+      other:
+        'Se cerró tu sesión. %{count} cambios se quedan en este teléfono hasta que vuelvas a entrar.',
     },
     dayEnded: 'Esta lista es de un día anterior. Conéctate para cargar la de hoy.',
-    storageFailed: 'El teléfono no tiene espacio. Deja la app abierta hasta que se envíen tus cambios.',
+    storageFailed:
+      'El teléfono no tiene espacio. Deja la app abierta hasta que se envíen tus cambios.',
     uploadFailed: 'No se pudo subir la foto. Tu borrador sigue guardado.',
     writeUnreadable: 'No se pudo leer un cambio guardado en este teléfono. Revisa tus camas.',
   },

@@ -26,7 +26,8 @@ export const sync: Messages['sync'] = {
     bedsForbidden: "Nel frattempo c'è stata una riassegnazione o un'eliminazione.",
     roomForbidden: 'Nel frattempo la camera è stata riassegnata o eliminata.',
   },
-  blocked: 'Il server continua a dare errore su questa modifica, e le successive restano in attesa.',
+  blocked:
+    'Il server continua a dare errore su questa modifica, e le successive restano in attesa.',
   uploading: 'Caricamento della foto, %{percent}%',
   uploadFailed: 'Caricamento non riuscito – riprova',
   sendWithoutPhoto: 'Invia senza foto',
@@ -41,11 +42,14 @@ export const sync: Messages['sync'] = {
     writeRejected: 'Non salvato: %{subject}. %{reason}',
     sessionEnded: {
       one: 'La sessione è terminata. %{count} modifica resta su questo telefono finché non accedi di nuovo.',
-      other: 'La sessione è terminata. %{count} modifiche restano su questo telefono finché non accedi di nuovo.',
+      other:
+        'La sessione è terminata. %{count} modifiche restano su questo telefono finché non accedi di nuovo.',
     },
     dayEnded: 'Questo elenco è di un giorno precedente. Connettiti per caricare quello di oggi.',
-    storageFailed: "La memoria del telefono è piena. Tieni aperta l'app finché le modifiche non sono inviate.",
+    storageFailed:
+      "La memoria del telefono è piena. Tieni aperta l'app finché le modifiche non sono inviate.",
     uploadFailed: 'Impossibile caricare la foto. La bozza è stata conservata.',
-    writeUnreadable: 'Una modifica salvata su questo telefono è illeggibile. Controlla i tuoi letti.',
+    writeUnreadable:
+      'Una modifica salvata su questo telefono è illeggibile. Controlla i tuoi letti.',
   },
 };
