@@ -33,8 +33,14 @@ export async function failRequests(
 ): Promise<() => void> {
   let isFailing = true;
   const json = { errorCode, message: 'The test failed this request.', details: {} };
+  // Without X-Server-Time the app takes a response for a proxy's, and counts it as offline.
+  const getHeaders = () => ({
+    'Access-Control-Allow-Origin': '*',
+    'Access-Control-Expose-Headers': 'X-Server-Time',
+    'X-Server-Time': new Date().toISOString(),
+  });
   await interceptRequests(page, pattern, (route) =>
-    isFailing ? route.fulfill({ status, json }) : route.fallback(),
+    isFailing ? route.fulfill({ status, json, headers: getHeaders() }) : route.fallback(),
   );
   return () => {
     isFailing = false;

@@ -83,8 +83,7 @@ async function restoreUserData(userId: string): Promise<void> {
   await restoreBoard(userId);
 }
 
-/** Resumes the stored session without the network. */
-export async function restoreSession(): Promise<void> {
+async function loadSession(): Promise<void> {
   await restoreDevice();
   const tokens = await getServices().tokenStorage.load().catch(ignoreStorageError);
   // On iOS the tokens outlive a reinstall and the account does not, so both are required.
@@ -98,6 +97,15 @@ export async function restoreSession(): Promise<void> {
     setTokens(tokens);
   }
   setState({ ...stored, isRestored: true });
+}
+
+let pendingRestore: Promise<void> | null = null;
+
+/** Resumes the stored session without the network. The app and the background task share one run. */
+export async function restoreSession(): Promise<void> {
+  if (getState().isRestored) return;
+  pendingRestore ??= loadSession().finally(() => (pendingRestore = null));
+  await pendingRestore;
 }
 
 export async function startSession(session: Session, password?: string): Promise<void> {

@@ -35,8 +35,8 @@ export function startSync(services: Services): () => void {
   }
 
   const unsubscribe = useSessionStore.subscribe(followSession);
-  if (useSessionStore.getState().isRestored) followSession();
-  else void restoreSession();
+  followSession();
+  void restoreSession();
 
   return () => {
     unsubscribe();
