@@ -1,5 +1,6 @@
 import type { NetworkMonitor, Services, TokenStorage } from '../src/services/types';
 import { photoSource, photoStore } from './browserPhotos';
+import { downloadFile } from './downloadFile';
 
 const TOKENS_KEY = 'topsheet.tokens';
 
@@ -22,6 +23,7 @@ const network: NetworkMonitor = {
 export const browserServices: Partial<Services> = {
   tokenStorage,
   network,
+  shareFile: downloadFile,
   photoSource,
   photoStore,
 };

@@ -2,12 +2,14 @@ import { devicePhotoSource } from './devicePhotoSource';
 import { filePhotoStore } from './filePhotoStore';
 import { netInfoMonitor } from './netInfoMonitor';
 import { secureTokenStorage } from './secureTokenStorage';
+import { shareFile } from './shareFile';
 import type { Services } from './types';
 
 export const nativeServices: Services = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL ?? '',
   tokenStorage: secureTokenStorage,
   network: netInfoMonitor,
+  shareFile,
   photoSource: devicePhotoSource,
   photoStore: filePhotoStore,
 };

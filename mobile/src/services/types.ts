@@ -33,12 +33,20 @@ export interface PhotoStore {
   remove(photoId: string): Promise<void>;
 }
 
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  content: Uint8Array<ArrayBuffer>;
+}
+
 /** What the app needs from the platform. Each entry point passes its own set to `<App>`. */
 export interface Services {
   /** The origin of the API and its socket, such as `https://api.example.com`. */
   apiUrl: string;
   tokenStorage: TokenStorage;
   network: NetworkMonitor;
+  /** Offers `file` in the share sheet. */
+  shareFile(file: SharedFile): Promise<void>;
   photoSource: PhotoSource;
   photoStore: PhotoStore;
 }

@@ -8,16 +8,16 @@ type Resource = keyof typeof queryKeys | 'board' | 'account';
 
 /** What each socket event makes stale. `bed.updated` carries its beds, so it spares the board. */
 const STALE_RESOURCES: Record<EventName, Resource[]> = {
-  'bed.updated': ['liveBoard'],
+  'bed.updated': ['history'],
   'board.changed': ['board', 'rooms', 'liveBoard', 'history', 'tickets'],
-  'assignment.created': ['board', 'rooms', 'liveBoard'],
-  'room.updated': ['board', 'rooms', 'liveBoard'],
+  'assignment.created': ['board', 'rooms'],
+  'room.updated': ['board', 'rooms', 'liveBoard', 'history'],
   'request.created': ['requests'],
   'request.resolved': ['requests', 'board'],
   'inbox.updated': ['inbox'],
   'notification.pushed': [],
-  'ticket.updated': ['tickets'],
-  'team.updated': ['team', 'board'],
+  'ticket.updated': ['tickets', 'liveBoard'],
+  'team.updated': ['team', 'board', 'history', 'tickets'],
   'account.updated': ['account'],
 };
 

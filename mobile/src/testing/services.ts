@@ -14,6 +14,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     apiUrl: 'http://127.0.0.1',
     tokenStorage: createMemoryTokenStorage(),
     network: { subscribe: () => () => undefined },
+    shareFile: async () => undefined,
     photoSource: {
       requestCameraPermission: async () => true,
       pickPhoto: async () => 'file:///cache/picked.heic',

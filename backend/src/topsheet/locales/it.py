@@ -19,8 +19,8 @@ TEXTS = {
     "activity.extra_time": "Tempo extra",
     "activity.note": "Nota",
     "activity.maintenance_note": "Nota di manutenzione",
-    "preset.guestStillHere": "Ospite ancora presente",
+    "preset.guestStillHere": "Ospite ancora in camera",
     "preset.belongingsLeft": "Oggetti dimenticati",
     "preset.outOfLinen": "Biancheria finita",
-    "preset.somethingBroken": "Qualcosa è rotto",
+    "preset.somethingBroken": "C'è qualcosa di rotto",
 }

@@ -45,7 +45,6 @@ class DayCountSchema(ResponseSchema):
 
 class DayHistorySchema(ResponseSchema):
     date = fields.Date()
-    board_date = fields.Date(metadata={"description": "The hostel's current day."})
     day_counts = fields.List(
         fields.Nested(DayCountSchema),
         metadata={"description": "Beds cleaned on each of seven days that include date."},

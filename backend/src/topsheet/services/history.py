@@ -55,7 +55,6 @@ class PersonWork:
 
 @dataclass(frozen=True)
 class DayHistory:
-    board_date: date
     date: date
     day_counts: Sequence[DayCount]
     work: Sequence[PersonWork]
@@ -67,7 +66,6 @@ def load_history(hostel: Hostel, day: date) -> DayHistory:
         raise ApiError(409, ErrorCode.STALE_DATE, f"date {day} has not begun.")
     return DayHistory(
         date=day,
-        board_date=hostel.board_date,
         day_counts=_load_day_counts(hostel, day),
         work=load_work(hostel, day),
         notes=load_notes(hostel, day),

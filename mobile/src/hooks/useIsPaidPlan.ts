@@ -1,0 +1,5 @@
+import { useAccount } from './useAccount';
+
+export function useIsPaidPlan(): boolean {
+  return useAccount().hostel.plan !== 'free';
+}

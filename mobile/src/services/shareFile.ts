@@ -1,0 +1,14 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { SharedFile } from './types';
+
+/** The receiving app may read the file after the sheet closes, so the next call deletes it. */
+export async function shareFile({ name, mimeType, content }: SharedFile): Promise<void> {
+  const directory = new Directory(Paths.cache, 'shared');
+  if (directory.exists) directory.delete();
+  directory.create();
+  const file = new File(directory, name);
+  await file.write(content);
+  await shareAsync(file.uri, { mimeType });
+}
