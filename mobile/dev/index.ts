@@ -7,6 +7,7 @@ import { nativeServices } from '../src/services/native';
 import type { Services } from '../src/services/types';
 import { getApiUrl } from './apiUrl';
 import { browserServices } from './browserServices';
+import { fakePushGateway } from './fakePushGateway';
 import { patchBrowser } from './patchBrowser';
 
 const isBrowser = Platform.OS === 'web';
@@ -16,6 +17,7 @@ const services: Services = {
   ...nativeServices,
   ...(isBrowser && browserServices),
   apiUrl: getApiUrl(),
+  pushGateway: fakePushGateway,
 };
 
 registerRootComponent(() => createElement(App, { services }));

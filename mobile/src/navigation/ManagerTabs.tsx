@@ -4,6 +4,8 @@ import {
 } from '@react-navigation/bottom-tabs';
 
 import { Icon } from '../components/ui';
+import { useUnreadCount } from '../hooks/useInbox';
+import { useRoomRequests } from '../hooks/useRoomRequests';
 import { useTranslation } from '../locales';
 import { HostelScreen } from '../screens/Hostel/HostelScreen';
 import { InboxScreen } from '../screens/Inbox/InboxScreen';
@@ -37,6 +39,8 @@ function getTabOptions(
 
 export function ManagerTabs() {
   const { t } = useTranslation();
+  const pendingRequestCount = useRoomRequests().data?.pending.length;
+  const unreadCount = useUnreadCount();
   useOpenEmptyBuilding();
 
   return (
@@ -57,12 +61,12 @@ export function ManagerTabs() {
       <Tab.Screen
         name="Requests"
         component={RequestsScreen}
-        options={getTabOptions(t('common.tabs.requests'), 'hand-left')}
+        options={getTabOptions(t('common.tabs.requests'), 'hand-left', pendingRequestCount)}
       />
       <Tab.Screen
         name="Inbox"
         component={InboxScreen}
-        options={getTabOptions(t('common.tabs.inbox'), 'notifications')}
+        options={getTabOptions(t('common.tabs.inbox'), 'notifications', unreadCount)}
       />
       <Tab.Screen
         name="Hostel"

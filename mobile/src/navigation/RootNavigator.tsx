@@ -25,6 +25,7 @@ import { ManagerTabs } from './ManagerTabs';
 import { navigationRef } from './navigationRef';
 import type { RootStackParamList } from './types';
 import { useNavigationTheme } from './useNavigationTheme';
+import { useOpenTappedNotifications } from './useOpenTappedNotifications';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -80,6 +81,7 @@ function getScreens(account: Account | null) {
 
 export function RootNavigator({ account }: { account: Account | null }) {
   const theme = useNavigationTheme();
+  useOpenTappedNotifications(account);
   return (
     <NavigationContainer ref={navigationRef} theme={theme}>
       <BottomSheetModalProvider>

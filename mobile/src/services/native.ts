@@ -1,5 +1,6 @@
 import { devicePhotoSource } from './devicePhotoSource';
 import { filePhotoStore } from './filePhotoStore';
+import { localPushGateway } from './localPushGateway';
 import { netInfoMonitor } from './netInfoMonitor';
 import { secureTokenStorage } from './secureTokenStorage';
 import { shareFile } from './shareFile';
@@ -12,4 +13,5 @@ export const nativeServices: Services = {
   shareFile,
   photoSource: devicePhotoSource,
   photoStore: filePhotoStore,
+  pushGateway: localPushGateway,
 };

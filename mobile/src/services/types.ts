@@ -1,3 +1,5 @@
+import type { InboxEntry } from '../api/inbox';
+
 export interface StoredTokens {
   userId: string;
   accessToken: string;
@@ -39,6 +41,28 @@ export interface SharedFile {
   content: Uint8Array<ArrayBuffer>;
 }
 
+export type PushPermission = 'undetermined' | 'granted' | 'denied';
+
+/** An inbox entry, worded in its recipient's language. */
+export interface PushEvent {
+  entry: InboxEntry;
+  title: string;
+  body: string;
+}
+
+/** Announces inbox entries on this phone. There is no push vendor: the app raises them itself. */
+export interface PushGateway {
+  getPermission(): Promise<PushPermission>;
+  requestPermission(): Promise<PushPermission>;
+  /** Has the server push the signed-in user's entries to the installation with `token`. */
+  register(token: string): Promise<void>;
+  unregister(token: string): Promise<void>;
+  deliver(userId: string, event: PushEvent): Promise<void>;
+  /** Calls `onOpen` for each notification that the user taps, also the one that started the app. */
+  subscribeToOpen(onOpen: (userId: string, entry: InboxEntry) => void): () => void;
+  dismissAll(): Promise<void>;
+}
+
 /** What the app needs from the platform. Each entry point passes its own set to `<App>`. */
 export interface Services {
   /** The origin of the API and its socket, such as `https://api.example.com`. */
@@ -49,4 +73,5 @@ export interface Services {
   shareFile(file: SharedFile): Promise<void>;
   photoSource: PhotoSource;
   photoStore: PhotoStore;
+  pushGateway: PushGateway;
 }

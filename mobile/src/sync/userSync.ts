@@ -7,6 +7,7 @@ import { useConnectionStore } from '../stores/connectionStore';
 import { useWriteQueueStore } from '../stores/writeQueueStore';
 import { uploadNextPhoto } from './photoUpload';
 import { createPoller } from './poller';
+import { refreshPushRegistration, startPush } from './push';
 import { replayNextWrite } from './replay';
 import { openSocket, subscribeToEvent } from './socket';
 import { createWorker } from './worker';
@@ -28,6 +29,7 @@ export function startUserSync(): () => void {
   function catchUp(): void {
     retryWrites();
     poller.pollNow();
+    refreshPushRegistration();
   }
 
   /** A socket can be dead without knowing it after a network change or time in the background. */
@@ -43,6 +45,7 @@ export function startUserSync(): () => void {
     () => appStateSubscription.remove(),
     getServices().network.subscribe(resume),
     subscribeToEvent('bed.updated', receiveBeds),
+    startPush(),
     useConnectionStore.subscribe((state, previous) => {
       if (state.isOnline && !previous.isOnline) retryWrites();
     }),

@@ -1,4 +1,5 @@
 import type { Services, StoredTokens, TokenStorage } from '../services/types';
+import { createTestPushGateway } from './pushGateway';
 
 function createMemoryTokenStorage(): TokenStorage {
   let storedTokens: StoredTokens | null = null;
@@ -26,6 +27,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
       appendToForm: async (form, fieldName, photoId) => form.append(fieldName, photoId),
       remove: async () => undefined,
     },
+    pushGateway: createTestPushGateway(),
     ...overrides,
   };
 }

@@ -10,6 +10,7 @@ import { updateIsEarlierDay, useBoardStore } from '../stores/boardStore';
 import { useConnectionStore } from '../stores/connectionStore';
 import { useDeviceStore } from '../stores/deviceStore';
 import { useNoticeStore } from '../stores/noticeStore';
+import { usePushStore } from '../stores/pushStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { useUndoStore } from '../stores/undoStore';
 import { useWriteQueueStore } from '../stores/writeQueueStore';
@@ -37,6 +38,7 @@ export function resetStores(): void {
   resetStore(useConnectionStore);
   resetStore(useDeviceStore);
   resetStore(useNoticeStore);
+  resetStore(usePushStore);
   resetStore(useUndoStore);
   queryClient.clear();
 }

@@ -1,1 +1,45 @@
-export const inbox = {};
+export const inbox = {
+  unreadCount: { one: '%{count} unread', other: '%{count} unread' },
+  allRead: 'All caught up',
+  unread: 'Unread',
+  markAllRead: 'Mark all read',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  empty: {
+    title: 'Nothing here yet',
+    manager: 'Finished rooms, notes, extra time and requests arrive here as they happen.',
+    housekeeper: 'New rooms and the answers to your requests arrive here.',
+  },
+  entry: {
+    roomCleaned: '%{room} is clean',
+    finishedBy: 'Finished by %{name}',
+    note: 'Note on %{location}',
+    maintenance: 'Repair needed in %{location}',
+    bed: '%{room}, bed %{bed}',
+    extraTime: '%{minutes} min extra in %{room}',
+    requestNew: 'Request for an extra room',
+    approved: 'Request approved',
+    roomGiven: '%{name} gave you %{room}',
+    rejected: 'Request not approved',
+    assigned: { one: 'New work in %{room}', other: 'New work in %{count} rooms' },
+    unassigned: {
+      one: 'Beds in %{room} taken off your list',
+      other: 'Beds in %{count} rooms taken off your list',
+    },
+    quote: '%{name}: %{text}',
+    from: 'From %{name}',
+  },
+  push: {
+    title: 'Notifications',
+    on: 'On',
+    off: 'Off',
+    offHint: 'Your inbox still works',
+    promptTitle: 'Turn on notifications?',
+    promptMessage: {
+      manager: 'Hear when a room is clean or someone on the team needs you.',
+      housekeeper: 'Hear when you get a new room or an answer to a request.',
+    },
+    allow: 'Turn on',
+    dismiss: 'Not now',
+  },
+};

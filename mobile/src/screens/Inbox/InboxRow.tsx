@@ -1,0 +1,78 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import type { InboxEntry } from '../../api/inbox';
+import { AppText, Card, Divider, IconCircle, ListRow, type IconName } from '../../components/ui';
+import { describeInboxEntry } from '../../domain/describeInboxEntry';
+import { useTranslation } from '../../locales';
+import { createStyles, radius, spacing, type Tone } from '../../theme';
+
+function getAppearance(entry: InboxEntry): { icon: IconName; tone: Tone } {
+  switch (entry.kind) {
+    case 'roomCleaned':
+      return { icon: 'checkmark-done', tone: 'success' };
+    case 'noteAdded':
+      return entry.note?.maintenance
+        ? { icon: 'construct', tone: 'danger' }
+        : { icon: entry.note?.photoUrl ? 'image' : 'chatbubble-ellipses', tone: 'primary' };
+    case 'extraTime':
+      return { icon: 'timer', tone: 'warning' };
+    case 'requestNew':
+      return { icon: 'hand-left', tone: 'lateCheckout' };
+    case 'requestResolved':
+      return entry.request?.status === 'approved'
+        ? { icon: 'checkmark', tone: 'success' }
+        : { icon: 'close', tone: 'danger' };
+    case 'assigned':
+      return entry.isRemoval
+        ? { icon: 'swap-horizontal', tone: 'neutral' }
+        : { icon: 'bed', tone: 'primary' };
+  }
+}
+
+type Props = {
+  entry: InboxEntry;
+  /** The rows of a day join into one card, which its first and last rows round off. */
+  isFirst: boolean;
+  isLast: boolean;
+  onPress: (entry: InboxEntry) => void;
+};
+
+export const InboxRow = memo(function InboxRow({ entry, isFirst, isLast, onPress }: Props) {
+  const { t, formatTime } = useTranslation();
+  const styles = useStyles();
+  const { title, body } = describeInboxEntry(t, entry);
+  const time = formatTime(entry.createdAt);
+
+  return (
+    <Card style={[styles.card, !isFirst && styles.joinedTop, !isLast && styles.joinedBottom]}>
+      <ListRow
+        aria-label={[!entry.read && t('inbox.unread'), title, body, time]
+          .filter(Boolean)
+          .join(', ')}
+        leading={<IconCircle {...getAppearance(entry)} />}
+        title={title}
+        titleColor={entry.read ? 'textSecondary' : 'text'}
+        subtitle={body}
+        trailing={
+          <View style={styles.trailing}>
+            <AppText variant="caption" color={entry.read ? 'textSecondary' : 'primary'}>
+              {time}
+            </AppText>
+            {!entry.read && <View style={styles.unreadDot} />}
+          </View>
+        }
+        onPress={() => onPress(entry)}
+      />
+      {!isLast && <Divider />}
+    </Card>
+  );
+});
+
+const useStyles = createStyles((colors) => ({
+  card: { gap: 0, paddingVertical: 0, marginBottom: spacing.sm },
+  joinedTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  joinedBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, marginBottom: 0 },
+  trailing: { alignItems: 'flex-end', gap: spacing.xs },
+  unreadDot: { width: 10, height: 10, borderRadius: radius.pill, backgroundColor: colors.primary },
+}));
