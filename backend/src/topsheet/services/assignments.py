@@ -40,6 +40,8 @@ def assign_beds(
     housekeeper_id: UUID,
     selections: Sequence[RoomSelection],
     instructions: str | None = None,
+    *,
+    notify_assignee: bool = True,
 ) -> list[Assignment]:
     """Move the selected beds to one housekeeper, and notify everyone whose work changed.
 
@@ -67,7 +69,8 @@ def assign_beds(
 
     write.emit(EventName.ASSIGNMENT_CREATED, MANAGERS, [housekeeper_id])
     _notify_housekeepers(write, manager, reduced_assignments, is_removal=True)
-    _notify_housekeepers(write, manager, assignments, is_removal=False)
+    if notify_assignee:
+        _notify_housekeepers(write, manager, assignments, is_removal=False)
     return assignments
 
 

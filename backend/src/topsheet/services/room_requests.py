@@ -89,7 +89,10 @@ def approve_request(
     write: HostelWrite, manager: User, request_id: UUID, room_id: UUID
 ) -> ExtraRoomRequest:
     request = _load_pending_request(write, request_id)
-    assign_beds(write, manager, request.housekeeper_id, [RoomSelection(room_id)])
+    # The answer's own entry names the room, so a second entry would repeat it.
+    assign_beds(
+        write, manager, request.housekeeper_id, [RoomSelection(room_id)], notify_assignee=False
+    )
     request.approved_room_id = room_id
     return _resolve_request(write, manager, request, RequestStatus.APPROVED)
 
