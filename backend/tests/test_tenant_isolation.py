@@ -17,6 +17,10 @@ def build_assignment(user_id, room_id, bed_ids=()):
     return {"housekeeperId": user_id, "rooms": [{"roomId": room_id, "bedIds": bed_ids}]}
 
 
+def build_split(user_id, bed_id):
+    return {"boardDate": "2027-03-10", "shares": [{"housekeeperId": user_id, "bedIds": [bed_id]}]}
+
+
 # Each case is a route and a function from the ids of the caller's hostel (`own`) and of
 # another hostel (`other`) to the id in the path and a valid body.
 CASES = [
@@ -48,6 +52,9 @@ CASES = [
         "POST /assignments",
         lambda own, other: (None, build_assignment(own.user, own.room, [other.bed])),
     ),
+    ("POST /splits/proposal", lambda own, other: (None, {"housekeeperIds": [other.user]})),
+    ("POST /splits", lambda own, other: (None, build_split(other.user, own.bed))),
+    ("POST /splits", lambda own, other: (None, build_split(own.user, other.bed))),
 ]
 
 
