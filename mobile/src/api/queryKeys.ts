@@ -7,4 +7,5 @@ export const queryKeys = {
   tickets: ['tickets'],
   history: ['history'],
   liveBoard: ['liveBoard'],
+  split: ['split'],
 } as const;

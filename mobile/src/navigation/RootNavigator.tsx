@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import type { Account } from '../api/types';
 import { SyncStatus } from '../components/sync/SyncStatus';
+import { AssignScreen } from '../screens/Assign/AssignScreen';
 import { ChangeTemporaryPasswordScreen } from '../screens/Auth/ChangeTemporaryPasswordScreen';
 import { ForgotPasswordScreen } from '../screens/Auth/ForgotPasswordScreen';
 import { HousekeeperSignInScreen } from '../screens/Auth/HousekeeperSignInScreen';
@@ -58,6 +59,7 @@ const managerScreens = (
     <Stack.Screen name="Team" component={TeamScreen} />
     <Stack.Screen name="Maintenance" component={MaintenanceScreen} />
     <Stack.Screen name="History" component={HistoryScreen} />
+    <Stack.Screen name="Assign" component={AssignScreen} />
     <Stack.Screen name="SetCheckOuts" component={SetCheckOutsScreen} />
     <Stack.Screen name="SplitEvenly" component={SplitEvenlyScreen} />
     {sharedScreens}

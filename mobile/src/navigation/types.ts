@@ -26,6 +26,7 @@ export type RootStackParamList = {
   Team: undefined;
   Maintenance: undefined;
   History: undefined;
+  Assign: undefined;
   SetCheckOuts: undefined;
   SplitEvenly: undefined;
 

@@ -1,9 +1,13 @@
-import { Screen, ScreenHeader } from '../../components/ui';
+import { BoardGate } from '../../components/board/BoardGate';
+import { SummarySkeleton } from './SummaryCard';
+import { TodayBoard } from './TodayBoard';
+import { TodayHeader } from './TodayHeader';
 
 export function TodayScreen() {
   return (
-    <Screen>
-      <ScreenHeader title="Today" />
-    </Screen>
+    <BoardGate header={<TodayHeader />} skeleton={<SummarySkeleton />}>
+      {/* A new day starts without yesterday's filter and selection. */}
+      {(view) => <TodayBoard key={view.date} view={view} />}
+    </BoardGate>
   );
 }

@@ -1,0 +1,81 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { radius, sizes, spacing, tones, useColors, type Tone } from '../../theme';
+import { AppText, Icon, PressableScale, useControlFill, type IconName } from '../ui';
+
+const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
+
+export interface TileAction {
+  label: string;
+  icon: IconName;
+  tone: Tone;
+  count?: number;
+  /** Set to true or false where the tiles are a single choice. */
+  isSelected?: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+/** Four actions or choices side by side, in two rows when the text is large. */
+export function ActionTiles({ actions }: { actions: readonly TileAction[] }) {
+  const { fontScale } = useWindowDimensions();
+  const isChoice = actions.some((action) => action.isSelected !== undefined);
+  const flexBasis = fontScale > MAX_SINGLE_ROW_FONT_SCALE ? '40%' : '20%';
+
+  return (
+    <View role={isChoice ? 'radiogroup' : undefined} style={styles.row}>
+      {actions.map((action) => (
+        <View key={action.label} style={{ flexBasis, flexGrow: 1 }}>
+          <ActionTile {...action} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function ActionTile({ label, icon, tone, count, isSelected, disabled, onPress }: TileAction) {
+  const colors = useColors();
+  const controlFill = useControlFill();
+  const { foreground, background } = tones[tone];
+  const color = isSelected ? 'onPrimary' : foreground;
+  const restingFill = isSelected === undefined ? background : controlFill;
+  const backgroundColor = colors[isSelected ? foreground : restingFill];
+
+  return (
+    <PressableScale
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-label={count === undefined ? label : `${label}, ${count}`}
+      aria-checked={isSelected}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.tile, { backgroundColor }, disabled && styles.disabled]}
+    >
+      <View style={styles.iconRow}>
+        <Icon name={icon} size={18} color={color} />
+        {count !== undefined && (
+          <AppText variant="bedLabel" color={color} maxFontSizeMultiplier={1.4}>
+            {count}
+          </AppText>
+        )}
+      </View>
+      <AppText variant="caption" color={color} align="center" maxFontSizeMultiplier={1.4}>
+        {label.replace('check-', 'check\u2011')}
+      </AppText>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 2,
+    minHeight: sizes.control,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: 2,
+    borderRadius: radius.field,
+  },
+  iconRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs, minHeight: 22 },
+  disabled: { opacity: 0.4 },
+});

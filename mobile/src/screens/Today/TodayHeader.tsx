@@ -1,0 +1,34 @@
+import type { PropsWithChildren } from 'react';
+
+import { SettingsButton } from '../../components/SettingsButton';
+import { ScreenHeader } from '../../components/ui';
+import { useAccount } from '../../hooks/useAccount';
+import { useBoard } from '../../hooks/useBoard';
+import { useTranslation } from '../../locales';
+
+/** A longer hostel name would push the date out of the subtitle's two lines. */
+const MAX_HOSTEL_NAME_LENGTH = 20;
+
+/** `children` are the round buttons before the avatar. */
+export function TodayHeader({ children }: PropsWithChildren) {
+  const { t, formatDay } = useTranslation();
+  const { hostel } = useAccount();
+  const { view } = useBoard();
+  const subtitleParts = [
+    hostel.name.length <= MAX_HOSTEL_NAME_LENGTH && hostel.name,
+    view && formatDay(view.date),
+  ];
+
+  return (
+    <ScreenHeader
+      title={t('today.title')}
+      subtitle={subtitleParts.filter(Boolean).join(', ')}
+      actions={
+        <>
+          {children}
+          <SettingsButton />
+        </>
+      }
+    />
+  );
+}
