@@ -1,3 +1,5 @@
+import type { ApiErrorCode } from '../../api/ApiError';
+
 export const errors = {
   unknown: 'Something went wrong. Try again.',
   codes: {
@@ -35,7 +37,7 @@ export const errors = {
     stale_date: 'That day has ended.',
     request_already_resolved: 'Another manager already answered this request.',
     invalid_image: "This photo can't be used. Choose another one.",
-  },
+  } satisfies Record<ApiErrorCode, string>,
   limits: {
     floorsPerHostel: 'A hostel can have up to %{maximum} floors.',
     bedsPerHostel: 'A hostel can have up to %{maximum} beds.',

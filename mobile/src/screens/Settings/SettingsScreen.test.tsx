@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
+import { getServices } from '../../services/registry';
 import { getLanguage } from '../../stores/language';
 import { useSessionStore } from '../../stores/sessionStore';
 import { writeBeds } from '../../stores/writeActions';
@@ -64,6 +66,30 @@ test('a wrong current password is reported beside its field', async () => {
   expect(await screen.findByHintText("That isn't your current password.")).toHaveDisplayValue(
     'mistyped',
   );
+});
+
+test('a mistyped hostel code is reported, and the deletion sheet stays open', async () => {
+  stubApi({
+    'POST /hostel/deletion-request': errorReply(422, 'wrong_hostel_code', { field: 'hostelCode' }),
+  });
+  renderWithProviders(<SettingsScreen />);
+  await pressControl('Delete hostel data');
+  fillFields({ 'Type the hostel code, K7M2QX, to confirm': 'K7M2QQ' });
+  await pressControl('Request deletion');
+  expect(await screen.findByHintText("That isn't your hostel's code.")).toBeOnTheScreen();
+});
+
+test('a manager sees the date of a requested erasure', () => {
+  seedStores({ account: buildAccount({ hostel: { erasesAt: '2027-01-24T09:00:00Z' } }) });
+  renderWithProviders(<SettingsScreen />);
+  expect(screen.getByText(/will be erased on 24 January 2027/)).toBeOnTheScreen();
+});
+
+test("the privacy link opens the server's page in the user's language", async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  renderWithProviders(<SettingsScreen />, { language: 'it' });
+  await pressControl('Cosa conserva Topsheet', 'link');
+  expect(openUrl).toHaveBeenCalledWith(`${getServices().apiUrl}/privacy?language=it`);
 });
 
 test('signing out without pending writes asks nothing', async () => {
