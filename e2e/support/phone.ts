@@ -16,7 +16,7 @@ export type PhoneUser =
 export class Phone {
   constructor(
     readonly page: Page,
-    private readonly t: Translate,
+    readonly t: Translate,
   ) {}
 
   async launchApp(): Promise<void> {

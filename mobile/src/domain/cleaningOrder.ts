@@ -1,6 +1,11 @@
 import type { BedView, RoomView } from './boardView';
 import { isReady, isToDo } from './progress';
 
+/** Whether `room` goes by its own name alone. One assigned bed of a dorm still needs its label. */
+export function isSingleRoom(room: RoomView): boolean {
+  return room.type === 'private' && room.beds.length === 1;
+}
+
 function isEarlyCheckin(bed: BedView): boolean {
   return bed.state === 'earlyCheckin';
 }

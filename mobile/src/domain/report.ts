@@ -1,4 +1,5 @@
 import type { Schemas } from '../api/types';
+import type { PendingWrite } from './pendingWrite';
 
 export type NotePreset = NonNullable<Schemas['Note']['preset']>;
 
@@ -22,3 +23,19 @@ export type Report =
   | { kind: 'request'; values?: Partial<RequestValues> };
 
 export type PhotoReport = Exclude<Report, { kind: 'extraTime' }>;
+
+/**
+ * Returns the writes of `kind`, newest first. A write whose response is still on its way can
+ * already be among `savedRecords`, and is then left out.
+ */
+export function getUnsentWrites<Kind extends Report['kind']>(
+  writes: readonly PendingWrite[],
+  kind: Kind,
+  savedRecords: readonly { idempotencyKey: string }[],
+): Extract<PendingWrite, { kind: Kind }>[] {
+  const savedKeys = new Set(savedRecords.map((record) => record.idempotencyKey));
+  return writes
+    .filter((write) => !savedKeys.has(write.id))
+    .filter((write): write is Extract<PendingWrite, { kind: Kind }> => write.kind === kind)
+    .reverse();
+}

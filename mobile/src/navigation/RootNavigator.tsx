@@ -3,6 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import type { Account } from '../api/types';
+import { InterruptedReportSheet } from '../components/reports/InterruptedReportSheet';
 import { SyncStatus } from '../components/sync/SyncStatus';
 import { AssignScreen } from '../screens/Assign/AssignScreen';
 import { ChangeTemporaryPasswordScreen } from '../screens/Auth/ChangeTemporaryPasswordScreen';
@@ -91,6 +92,7 @@ export function RootNavigator({ account }: { account: Account | null }) {
           {getScreens(account)}
         </Stack.Navigator>
         {account && !account.mustChange && <SyncStatus />}
+        {account && <InterruptedReportSheet userId={account.user.id} />}
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

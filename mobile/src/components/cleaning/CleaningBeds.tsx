@@ -1,6 +1,9 @@
+import { useCallback } from 'react';
+
 import type { BedView, RoomView } from '../../domain/boardView';
 import { sortEarlyCheckinsFirst } from '../../domain/cleaningOrder';
 import { isToDo } from '../../domain/progress';
+import type { Report } from '../../domain/report';
 import { useTranslation } from '../../locales';
 import { BedGrid } from '../BedGrid';
 import { BedTile } from '../BedTile';
@@ -11,13 +14,17 @@ type Props = {
   /** Draws the only bed of `room` lying sideways. */
   isCompact?: boolean;
   isReadOnly: boolean;
-  onLongPress: (bedId: string) => void;
+  onReport: (report: Report) => void;
 };
 
-/** A housekeeper's beds in one room. A tap marks a bed clean, and a second tap undoes that. */
-export function CleaningBeds({ room, isCompact = false, isReadOnly, onLongPress }: Props) {
+/** A housekeeper's beds. A tap cleans one, a second tap undoes that, a long press adds a note. */
+export function CleaningBeds({ room, isCompact = false, isReadOnly, onReport }: Props) {
   const { t } = useTranslation();
   const tapBed = useBedTap(room.id);
+  const addBedNote = useCallback(
+    (bedId: string) => onReport({ kind: 'note', roomId: room.id, values: { bedId } }),
+    [onReport, room.id],
+  );
 
   const renderBed = (bed: BedView) => (
     <BedTile
@@ -31,7 +38,7 @@ export function CleaningBeds({ room, isCompact = false, isReadOnly, onLongPress 
       caption={bed.state === 'lateCheckout' && isToDo(bed) ? t('myRooms.waitForGuest') : undefined}
       accessibilityHint={isToDo(bed) ? t('myRooms.bedHint') : undefined}
       onPress={isReadOnly ? undefined : tapBed}
-      onLongPress={onLongPress}
+      onLongPress={addBedNote}
     />
   );
 

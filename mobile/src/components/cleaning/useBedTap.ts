@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 
+import { isSingleRoom } from '../../domain/cleaningOrder';
 import { isToDo } from '../../domain/progress';
 import { useTranslation } from '../../locales';
 import { getBoardView } from '../../stores/boardViewStore';
@@ -15,7 +16,7 @@ export function useBedTap(roomId: string): (bedId: string) => void {
       const room = getBoardView()?.roomsById.get(roomId);
       const bed = room?.beds.find(({ id }) => id === bedId);
       if (!room || !bed) return;
-      const name = room.type === 'private' && room.beds.length === 1 ? room.name : bed.label;
+      const name = isSingleRoom(room) ? room.name : bed.label;
 
       if (bed.state === 'stayOver') {
         showToast(t('myRooms.stayOver', { name }), 'info');

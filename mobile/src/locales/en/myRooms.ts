@@ -31,7 +31,6 @@ export const myRooms = {
   },
   requests: {
     title: 'Your requests',
-    unsent: 'Extra room',
     pending: 'Waiting for an answer',
     approved: 'Approved: %{room}',
     rejected: 'Not approved',

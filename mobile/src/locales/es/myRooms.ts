@@ -33,7 +33,6 @@ export const myRooms: Messages['myRooms'] = {
   },
   requests: {
     title: 'Tus solicitudes',
-    unsent: 'Habitación extra',
     pending: 'Esperando respuesta',
     approved: 'Aprobada: %{room}',
     rejected: 'No aprobada',

@@ -33,7 +33,6 @@ export const myRooms: Messages['myRooms'] = {
   },
   requests: {
     title: 'Le tue richieste',
-    unsent: 'Camera in più',
     pending: 'In attesa di risposta',
     approved: 'Approvata: %{room}',
     rejected: 'Non approvata',

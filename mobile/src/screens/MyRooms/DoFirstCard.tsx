@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card, Chip, Icon } from '../../components/ui';
 import type { RoomView } from '../../domain/boardView';
-import { getPriorityRooms, type PriorityRoom } from '../../domain/cleaningOrder';
+import { getPriorityRooms, isSingleRoom, type PriorityRoom } from '../../domain/cleaningOrder';
 import { isToDo } from '../../domain/progress';
 import { useTranslation, type Translate } from '../../locales';
 import { useUndoStore } from '../../stores/undoStore';
@@ -11,7 +11,7 @@ import { spacing } from '../../theme';
 const MAX_LISTED_LABELS = 3;
 
 function describePriorityRoom(t: Translate, { room, beds }: PriorityRoom): string {
-  if (room.type === 'private' && room.beds.length === 1) return room.name;
+  if (isSingleRoom(room)) return room.name;
   const bedsText =
     beds.length > MAX_LISTED_LABELS
       ? t('common.bedCount', { count: beds.length })

@@ -1,17 +1,15 @@
-import { memo, useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
 
+import { CleaningActions } from '../../components/cleaning/CleaningActions';
 import { CleaningBeds } from '../../components/cleaning/CleaningBeds';
-import { RoomDoneButton } from '../../components/cleaning/RoomDoneButton';
 import { RoomCard } from '../../components/RoomCard';
-import { AppText, IconButton, Notice } from '../../components/ui';
+import { AppText, Notice } from '../../components/ui';
 import type { RoomView } from '../../domain/boardView';
-import { getLastCleaningTime } from '../../domain/cleaningOrder';
+import { getLastCleaningTime, isSingleRoom } from '../../domain/cleaningOrder';
 import { getProgressStatus } from '../../domain/progress';
 import type { Report } from '../../domain/report';
 import { useTranslation } from '../../locales';
 import { useHasRecentTap } from '../../stores/undoStore';
-import { spacing } from '../../theme';
 
 type Props = {
   room: RoomView;
@@ -56,12 +54,8 @@ function CollapsedCard({ room, onOpen }: Props) {
 }
 
 function ExpandedCard({ room, isReadOnly, onOpen, onReport }: Props) {
-  const isCompact = room.type === 'private' && room.beds.length === 1;
+  const isCompact = isSingleRoom(room);
   const instructions = [...new Set(room.assignments.flatMap((entry) => entry.instructions ?? []))];
-  const addBedNote = useCallback(
-    (bedId: string) => onReport({ kind: 'note', roomId: room.id, values: { bedId } }),
-    [onReport, room.id],
-  );
 
   return (
     <RoomCard
@@ -73,45 +67,12 @@ function ExpandedCard({ room, isReadOnly, onOpen, onReport }: Props) {
           <Notice icon="chatbubble-ellipses-outline" message={instructions.join('\n')} />
         )
       }
-      footer={!isReadOnly && <RoomActions room={room} onReport={onReport} />}
+      footer={!isReadOnly && <CleaningActions room={room} onReport={onReport} />}
       hasChevron
       onPress={() => onOpen(room.id)}
       testID={`room-${room.name}`}
     >
-      <CleaningBeds
-        room={room}
-        isCompact={isCompact}
-        isReadOnly={isReadOnly}
-        onLongPress={addBedNote}
-      />
+      <CleaningBeds room={room} isCompact={isCompact} isReadOnly={isReadOnly} onReport={onReport} />
     </RoomCard>
   );
 }
-
-function RoomActions({ room, onReport }: Pick<Props, 'room' | 'onReport'>) {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.actions}>
-      <IconButton
-        size="large"
-        color="primary"
-        icon="create-outline"
-        label={t('reports.note.title')}
-        onPress={() => onReport({ kind: 'note', roomId: room.id })}
-      />
-      <IconButton
-        size="large"
-        color="primary"
-        icon="timer-outline"
-        label={t('reports.extraTime.open')}
-        onPress={() => onReport({ kind: 'extraTime', roomId: room.id })}
-      />
-      {room.progress.totalCount > 0 && <RoomDoneButton room={room} style={styles.doneButton} />}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  doneButton: { flex: 1 },
-});

@@ -11,6 +11,7 @@ import { useTranslation } from '../../locales';
 import { refreshBoard } from '../../stores/boardStore';
 import { spacing } from '../../theme';
 import { DoFirstCard } from './DoFirstCard';
+import { MyRequests } from './MyRequests';
 import { MyRoomCard } from './MyRoomCard';
 import { ShiftSummary } from './ShiftSummary';
 
@@ -21,7 +22,12 @@ type Props = {
   onReport: (report: Report) => void;
 };
 
-export function MyRoomList({ view: { rooms, progress }, isStale, isEarlierDay, onReport }: Props) {
+export function MyRoomList({
+  view: { date, rooms, progress },
+  isStale,
+  isEarlierDay,
+  onReport,
+}: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const paddingBottom = useUndoBarSpace();
@@ -75,6 +81,11 @@ export function MyRoomList({ view: { rooms, progress }, isStale, isEarlierDay, o
           message={t('myRooms.empty.message')}
           action={{ label: t('reports.request.open'), icon: 'add', onPress: requestRoom }}
         />
+      }
+      ListFooterComponent={
+        <View style={styles.item}>
+          <MyRequests date={date} />
+        </View>
       }
       refreshControl={<PullToRefresh onRefresh={refreshBoard} />}
       contentContainerStyle={{ paddingHorizontal: spacing.md, paddingBottom }}

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 
 import { UndoBar } from '../../components/cleaning/UndoBar';
+import { InboxButton } from '../../components/InboxButton';
+import { ReportSheet } from '../../components/reports/ReportSheet';
 import { RoomCardSkeleton } from '../../components/RoomCardSkeleton';
 import { SettingsButton } from '../../components/SettingsButton';
 import { FailedState, Screen, ScreenHeader, ScreenScroll, Skeleton } from '../../components/ui';
@@ -13,14 +15,19 @@ import { MyRoomList } from './MyRoomList';
 export function MyRoomsScreen() {
   const { t, formatDay } = useTranslation();
   const { view, status, error, isStale, isEarlierDay } = useBoard();
-  const [, setReport] = useState<Report | null>(null);
+  const [report, setReport] = useState<Report | null>(null);
 
   return (
     <Screen>
       <ScreenHeader
         title={t('myRooms.title')}
         subtitle={view ? formatDay(view.date) : undefined}
-        actions={<SettingsButton />}
+        actions={
+          <>
+            <InboxButton />
+            <SettingsButton />
+          </>
+        }
       />
       {status === 'loading' && (
         <ScreenScroll>
@@ -44,6 +51,7 @@ export function MyRoomsScreen() {
         />
       )}
       <UndoBar />
+      {report && <ReportSheet report={report} onClose={() => setReport(null)} />}
     </Screen>
   );
 }

@@ -1,0 +1,52 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { PendingWrite } from '../../domain/pendingWrite';
+import { useTranslation } from '../../locales';
+import { getServices } from '../../services/registry';
+import { spacing, type Tone } from '../../theme';
+import { PhotoThumbnail } from '../PhotoThumbnail';
+import { PendingWriteStatus } from '../sync/PendingWriteStatus';
+import { AppText, IconCircle, type IconName } from '../ui';
+
+type Props = PropsWithChildren<{
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  /** Shown in one line below the title, such as the author and the time. */
+  details: (string | null | undefined)[];
+  photoUrl?: string | null;
+  /** The queued write of a row that the server does not have yet. It brings its own photo. */
+  write?: PendingWrite;
+}>;
+
+/** A note, an extra-time entry or a request, saved or still on this phone. */
+export function ReportRow({ icon, tone, title, details, photoUrl, write, children }: Props) {
+  const { t } = useTranslation();
+  const url = write?.photo ? getServices().photoStore.getUri(write.photo.id) : photoUrl;
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <IconCircle icon={icon} tone={tone} />
+        <View style={styles.body}>
+          <View>
+            <AppText>{title}</AppText>
+            <AppText variant="secondary" color="textSecondary">
+              {details.filter(Boolean).join(' · ')}
+            </AppText>
+          </View>
+          {children}
+          {url ? <PhotoThumbnail url={url} label={t('reports.photo.preview')} /> : null}
+        </View>
+      </View>
+      {write && <PendingWriteStatus write={write} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.sm, paddingVertical: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  body: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+});
