@@ -8,6 +8,7 @@ export const textVariants = {
   figure: { fontFamily: 'Gabarito_800ExtraBold', fontSize: 60, lineHeight: 66, letterSpacing: -1 },
   display: { fontFamily: 'Gabarito_800ExtraBold', fontSize: 48, lineHeight: 56, letterSpacing: -1 },
   title: { fontFamily: 'Gabarito_800ExtraBold', fontSize: 28, lineHeight: 34, letterSpacing: -0.3 },
+  compactTitle: { fontFamily: 'Gabarito_800ExtraBold', fontSize: 23, lineHeight: 29 },
   heading: { fontFamily: 'Gabarito_700Bold', fontSize: 20, lineHeight: 26 },
   bedLabel: { fontFamily: 'Gabarito_700Bold', fontSize: 18, lineHeight: 22 },
   lead: { fontSize: 20, lineHeight: 27 },
@@ -28,4 +29,5 @@ export const maxFontScales: Partial<Record<TextVariant, number>> = {
   figure: 1.2,
   display: 1.2,
   title: 1.4,
+  compactTitle: 1.4,
 };

@@ -5,6 +5,7 @@ import { useTranslation } from '../../locales';
 import { sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { Title } from './Title';
 
 type Props = {
   title: string;
@@ -21,9 +22,7 @@ export function ScreenHeader({ title, subtitle, onBack, actions }: Props) {
     <View style={styles.header}>
       {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
       <View style={styles.text}>
-        <AppText variant="title" role="heading" numberOfLines={2}>
-          {title}
-        </AppText>
+        <Title numberOfLines={2}>{title}</Title>
         {Boolean(subtitle) && (
           <AppText
             variant="secondary"

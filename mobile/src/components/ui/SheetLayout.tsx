@@ -10,6 +10,7 @@ import { AppText } from './AppText';
 import { PressableScale } from './PressableScale';
 import { IsInSheetContext } from './SheetContext';
 import { SurfaceContext } from './SurfaceContext';
+import { Title } from './Title';
 
 type Props = PropsWithChildren<{
   title: string;
@@ -51,9 +52,9 @@ export function SheetLayout({ title, subtitle, closeLabel, footer, onClose, chil
           >
             <View style={styles.handle} />
             <View style={styles.titleRow}>
-              <AppText variant="title" role="heading" numberOfLines={3} style={styles.title}>
+              <Title numberOfLines={3} style={styles.title}>
                 {title}
-              </AppText>
+              </Title>
               <PressableScale aria-label={closeText} onPress={() => onClose()} style={styles.close}>
                 <AppText color="textSecondary" maxFontSizeMultiplier={1.4}>
                   {closeText}
@@ -120,7 +121,7 @@ const useStyles = createStyles((colors) => {
       backgroundColor: colors.border,
     },
     titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-    title: { flex: 1 },
+    title: { flex: 1, alignSelf: 'center' },
     close: {
       justifyContent: 'center',
       minHeight: sizes.touchTarget,

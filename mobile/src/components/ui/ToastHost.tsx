@@ -36,19 +36,24 @@ const TOAST_RENDERERS = { success: renderToast, info: renderToast, error: render
 
 /** Renders the toasts of `showToast`. It is mounted once, above everything else. */
 export function ToastHost() {
+  const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
-    <ToastManager
-      config={TOAST_RENDERERS}
-      position="top"
-      topOffset={top + spacing.xs}
-      showProgressBar={false}
-      useModal={false}
-    />
+    <View style={styles.host}>
+      <ToastManager
+        config={TOAST_RENDERERS}
+        position="top"
+        topOffset={top + spacing.xs}
+        showProgressBar={false}
+        useModal={false}
+      />
+    </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  // A toast covers the header, so touches pass through it to the buttons there.
+  host: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -52,7 +52,7 @@ export const auth = {
   },
   reset: {
     title: 'Check your e-mail',
-    message: 'If %{email} has an account, a code is on its way. It works for 15 minutes.',
+    message: 'If this address has an account, a code is on its way. It works for 15 minutes.',
     code: '%{length}-digit code',
     resend: 'Send a new code',
     resent: 'A new code is on its way.',

@@ -54,7 +54,8 @@ export const auth: Messages['auth'] = {
   },
   reset: {
     title: 'Revisa tu correo',
-    message: 'Si %{email} tiene una cuenta, el código está en camino. Vale durante 15 minutos.',
+    message:
+      'Si esta dirección tiene una cuenta, el código está en camino. Vale durante 15 minutos.',
     code: 'Código de %{length} dígitos',
     resend: 'Enviar otro código',
     resent: 'Hay un código nuevo en camino.',

@@ -54,7 +54,7 @@ export const auth: Messages['auth'] = {
   },
   reset: {
     title: "Controlla l'e-mail",
-    message: 'Se %{email} ha un account, il codice è in arrivo. Vale per 15 minuti.',
+    message: 'Se questo indirizzo ha un account, il codice è in arrivo. Vale per 15 minuti.',
     code: 'Codice di %{length} cifre',
     resend: 'Invia un nuovo codice',
     resent: 'Un nuovo codice è in arrivo.',

@@ -31,7 +31,7 @@ export const settings: Messages['settings'] = {
   },
   privacy: {
     title: 'Privacy',
-    policy: 'Cosa conserva Topsheet',
+    policy: 'Dati conservati',
     footnote: 'Nessuna pubblicità e nessun tracciamento.',
   },
   signOut: {

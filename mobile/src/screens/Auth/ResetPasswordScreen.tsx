@@ -41,6 +41,7 @@ export function ResetPasswordScreen({ navigation, route }: RootScreenProps<'Rese
     <FormScreen
       icon="mail"
       title={t('auth.reset.title')}
+      subtitle={email}
       onBack={navigation.goBack}
       footer={
         <Button
@@ -50,7 +51,7 @@ export function ResetPasswordScreen({ navigation, route }: RootScreenProps<'Rese
         />
       }
     >
-      <AppText color="textSecondary">{t('auth.reset.message', { email })}</AppText>
+      <AppText color="textSecondary">{t('auth.reset.message')}</AppText>
       <FormTextField
         control={form.control}
         name="code"

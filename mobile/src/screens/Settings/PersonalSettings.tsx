@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { updateProfile } from '../../api/account';
 import { LanguageSheet } from '../../components/LanguageSheet';
 import { NameSheet } from '../../components/NameSheet';
+import { NotificationsRow } from '../../components/NotificationsRow';
 import { Group, ListRow } from '../../components/ui';
 import { useAccount } from '../../hooks/useAccount';
 import { LANGUAGE_NAMES, useTranslation } from '../../locales';
@@ -25,6 +26,7 @@ export function PersonalSettings() {
           value={LANGUAGE_NAMES[language]}
           onPress={() => setOpenSheet('language')}
         />
+        <NotificationsRow />
         <ListRow
           icon="person-outline"
           title={t('settings.changeName')}

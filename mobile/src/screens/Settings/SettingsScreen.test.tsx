@@ -88,7 +88,7 @@ test('a manager sees the date of a requested erasure', () => {
 test("the privacy link opens the server's page in the user's language", async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   renderWithProviders(<SettingsScreen />, { language: 'it' });
-  await pressControl('Cosa conserva Topsheet', 'link');
+  await pressControl('Dati conservati', 'link');
   expect(openUrl).toHaveBeenCalledWith(`${getServices().apiUrl}/privacy?language=it`);
 });
 

@@ -23,7 +23,6 @@ export function SettingsScreen() {
         <PersonalSettings />
         <HostelSettings />
         <PrivacySettings />
-        <SignOutButton />
         <AppText variant="secondary" color="textSecondary" align="center">
           {t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
         </AppText>
@@ -37,23 +36,31 @@ function ProfileCard() {
   const { user } = useAccount();
 
   return (
-    <Card style={styles.profile}>
-      <Avatar name={user.displayName} size="large" />
-      <View style={styles.profileText}>
-        <AppText variant="heading">{user.displayName}</AppText>
-        <AppText variant="secondary" color="textSecondary">
-          {t(`common.roles.${user.role}`)}
-        </AppText>
-        <AppText variant="secondary" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
-          {user.email ?? user.username}
-        </AppText>
+    <Card>
+      <View style={styles.profile}>
+        <Avatar name={user.displayName} size="large" />
+        <View style={styles.profileText}>
+          <AppText variant="heading">{user.displayName}</AppText>
+          <AppText variant="secondary" color="textSecondary">
+            {t(`common.roles.${user.role}`)}
+          </AppText>
+          <AppText
+            variant="secondary"
+            color="textSecondary"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+          >
+            {user.email ?? user.username}
+          </AppText>
+        </View>
       </View>
+      <SignOutButton />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, alignSelf: 'center', width: '100%', maxWidth: sizes.maxContentWidth },
-  profile: { flexDirection: 'row', alignItems: 'center' },
+  profile: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   profileText: { flex: 1 },
 });
