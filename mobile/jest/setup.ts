@@ -25,7 +25,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
 
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => {
+  const { getRandomValues, randomUUID } = jest.requireActual('node:crypto');
+  return { getRandomValues, randomUUID };
+});
 
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
