@@ -1,0 +1,89 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { User } from '../../api/types';
+import { Avatar, EmptyState, Group, Icon, ListRow, Tag } from '../../components/ui';
+import { compareNames } from '../../domain/naturalOrder';
+import { useAccount } from '../../hooks/useAccount';
+import { useTranslation } from '../../locales';
+import { spacing } from '../../theme';
+import { getLogin } from './login';
+
+const GROUP_NAMES = ['housekeepers', 'managers', 'deactivated'] as const;
+
+function getGroupName(user: User): (typeof GROUP_NAMES)[number] {
+  return user.active ? `${user.role}s` : 'deactivated';
+}
+
+function isPending(user: User): boolean {
+  return user.active && user.mustChange;
+}
+
+type Props = { users: readonly User[]; onAdd: () => void; onOpen: (userId: string) => void };
+
+export function MemberGroups({ users, onAdd, onOpen }: Props) {
+  const { t } = useTranslation();
+  const sortedUsers = [...users].sort((first, second) =>
+    compareNames(first.displayName, second.displayName),
+  );
+  const groups = GROUP_NAMES.map((name) => ({
+    name,
+    members: sortedUsers.filter((user) => getGroupName(user) === name),
+  })).filter(({ members }) => members.length > 0);
+
+  return (
+    <View style={styles.groups}>
+      {!groups.some(({ name }) => name === 'housekeepers') && (
+        <EmptyState
+          icon="people"
+          title={t('team.empty.title')}
+          message={t('team.empty.message')}
+          action={{ label: t('team.empty.action'), icon: 'add', onPress: onAdd }}
+        />
+      )}
+      {groups.map(({ name, members }) => (
+        <Group
+          key={name}
+          title={t(`team.groups.${name}`)}
+          footnote={members.some(isPending) ? t('team.status.pendingHint') : undefined}
+        >
+          {members.map((user) => (
+            <MemberRow key={user.id} user={user} onPress={() => onOpen(user.id)} />
+          ))}
+        </Group>
+      ))}
+    </View>
+  );
+}
+
+function MemberRow({ user, onPress }: { user: User; onPress: () => void }) {
+  const { t } = useTranslation();
+  const isSelf = useAccount().user.id === user.id;
+  const status = (isSelf && t('team.status.you')) || (isPending(user) && t('team.status.pending'));
+
+  return (
+    <ListRow
+      aria-label={[user.displayName, getLogin(user), status].filter(Boolean).join(', ')}
+      leading={
+        <Avatar
+          name={user.displayName}
+          backgroundColor={user.active ? 'primarySoft' : 'surfaceVariant'}
+        />
+      }
+      title={user.displayName}
+      titleColor={user.active ? 'text' : 'textSecondary'}
+      subtitle={getLogin(user)}
+      trailing={
+        <View style={styles.trailing}>
+          {status && <Tag label={status} tone={isSelf ? 'neutral' : 'warning'} />}
+          <Icon name="chevron-forward" size={18} color="textSecondary" />
+        </View>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  groups: { gap: spacing.lg, paddingTop: spacing.xxs },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+});
