@@ -6,7 +6,6 @@ export const myRooms = {
   waitForGuest: 'Wait for guest',
   bedHint: 'Marks the bed clean',
   stayOver: '%{name}: the guest is staying another night, so there is nothing to clean.',
-  earlierDay: "This list is from an earlier day. Connect to get today's rooms.",
   doFirst: {
     title: 'Do first',
     reason: 'Guests arrive early',

@@ -8,7 +8,6 @@ export const roomDetail = {
   nobody: 'Nobody yet',
   minutesToday: '%{minutes} min today',
   archived: 'This room was deleted. You can still read its notes.',
-  earlierDay: "These beds are from an earlier day. Connect to get today's.",
   notes: {
     title: 'Notes',
     empty: 'No notes yet',

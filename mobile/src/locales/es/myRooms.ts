@@ -8,7 +8,6 @@ export const myRooms: Messages['myRooms'] = {
   waitForGuest: 'Espera al huésped',
   bedHint: 'Marca la cama como limpia',
   stayOver: '%{name}: el huésped se queda otra noche, no hay nada que limpiar.',
-  earlierDay: 'Esta lista es de un día anterior. Conéctate para ver las habitaciones de hoy.',
   doFirst: {
     title: 'Haz primero',
     reason: 'Llegan temprano',

@@ -10,7 +10,6 @@ export const roomDetail: Messages['roomDetail'] = {
   nobody: 'Nadie todavía',
   minutesToday: '%{minutes} min hoy',
   archived: 'Esta habitación se eliminó. Aún puedes leer sus notas.',
-  earlierDay: 'Estas camas son de un día anterior. Conéctate para ver las de hoy.',
   notes: {
     title: 'Notas',
     empty: 'Aún no hay notas',

@@ -8,7 +8,6 @@ export const myRooms: Messages['myRooms'] = {
   waitForGuest: "Attendi l'ospite",
   bedHint: 'Segna il letto come pulito',
   stayOver: "%{name}: l'ospite si ferma un'altra notte, non c'è niente da pulire.",
-  earlierDay: 'Questa lista è di un giorno precedente. Connettiti per avere le camere di oggi.',
   doFirst: {
     title: 'Da fare prima',
     reason: 'Ospiti in anticipo',

@@ -10,7 +10,6 @@ export const roomDetail: Messages['roomDetail'] = {
   nobody: 'Ancora nessuno',
   minutesToday: '%{minutes} min oggi',
   archived: 'Questa camera è stata eliminata. Puoi ancora leggerne le note.',
-  earlierDay: 'Questi letti sono di un giorno precedente. Connettiti per avere quelli di oggi.',
   notes: {
     title: 'Note',
     empty: 'Ancora nessuna nota',

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 
+import { hasActivity, RoomActivityTags } from '../../components/board/RoomActivityTags';
 import { CleaningActions } from '../../components/cleaning/CleaningActions';
 import { CleaningBeds } from '../../components/cleaning/CleaningBeds';
 import { RoomCard } from '../../components/RoomCard';
@@ -63,9 +64,12 @@ function ExpandedCard({ room, isReadOnly, onOpen, onReport }: Props) {
       layout={isCompact ? 'compact' : 'full'}
       name={room.name}
       marker={
-        instructions.length > 0 && (
-          <Notice icon="chatbubble-ellipses-outline" message={instructions.join('\n')} />
-        )
+        <>
+          {instructions.length > 0 && (
+            <Notice icon="chatbubble-ellipses-outline" message={instructions.join('\n')} />
+          )}
+          {hasActivity(room) && <RoomActivityTags room={room} />}
+        </>
       }
       footer={!isReadOnly && <CleaningActions room={room} onReport={onReport} />}
       hasChevron

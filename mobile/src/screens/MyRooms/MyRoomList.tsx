@@ -3,8 +3,10 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BoardNotice } from '../../components/board/BoardNotice';
 import { useUndoBarSpace } from '../../components/cleaning/UndoBar';
-import { EmptyState, Notice, PullToRefresh, SectionHeader, StaleLine } from '../../components/ui';
+import { NotificationPrompt } from '../../components/NotificationPrompt';
+import { EmptyState, PullToRefresh, SectionHeader } from '../../components/ui';
 import type { BoardView, RoomView } from '../../domain/boardView';
 import type { Report } from '../../domain/report';
 import { useTranslation } from '../../locales';
@@ -17,17 +19,11 @@ import { ShiftSummary } from './ShiftSummary';
 
 type Props = {
   view: BoardView;
-  isStale: boolean;
   isEarlierDay: boolean;
   onReport: (report: Report) => void;
 };
 
-export function MyRoomList({
-  view: { date, rooms, progress },
-  isStale,
-  isEarlierDay,
-  onReport,
-}: Props) {
+export function MyRoomList({ view: { date, rooms, progress }, isEarlierDay, onReport }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const paddingBottom = useUndoBarSpace();
@@ -57,15 +53,7 @@ export function MyRoomList({
       )}
       ListHeaderComponent={
         <View style={styles.header}>
-          {isEarlierDay && (
-            <Notice
-              tone="warning"
-              icon="calendar-outline"
-              message={t('myRooms.earlierDay')}
-              action={{ label: t('common.retry'), onPress: refreshBoard }}
-            />
-          )}
-          {isStale && !isEarlierDay && <StaleLine onRetry={refreshBoard} />}
+          <BoardNotice />
           {rooms.length > 0 && !isEarlierDay && (
             <>
               <ShiftSummary progress={progress} onRequestRoom={requestRoom} />
@@ -85,8 +73,11 @@ export function MyRoomList({
       ListFooterComponent={
         <View style={styles.item}>
           <MyRequests date={date} />
+          <NotificationPrompt />
         </View>
       }
+      // Below the top, the visible rooms stay in place when one is added or collapses above them.
+      maintainVisibleContentPosition={{ autoscrollToTopThreshold: spacing.md }}
       refreshControl={<PullToRefresh onRefresh={refreshBoard} />}
       contentContainerStyle={{ paddingHorizontal: spacing.md, paddingBottom }}
     />

@@ -14,7 +14,7 @@ import { MyRoomList } from './MyRoomList';
 
 export function MyRoomsScreen() {
   const { t, formatDay } = useTranslation();
-  const { view, status, error, isStale, isEarlierDay } = useBoard();
+  const { view, status, error, isEarlierDay } = useBoard();
   const [report, setReport] = useState<Report | null>(null);
 
   return (
@@ -45,7 +45,7 @@ export function MyRoomsScreen() {
       {view && (
         <MyRoomList
           view={view}
-          isStale={isStale}
+
           isEarlierDay={isEarlierDay}
           onReport={setReport}
         />

@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar, Group, IconCircle, ListRow, Notice, SectionHeader } from '../../components/ui';
+import type { AssignmentView, BedView, RoomView } from '../../domain/boardView';
+import { getProgress } from '../../domain/progress';
+import { useTranslation, type Translate } from '../../locales';
+import { spacing } from '../../theme';
+
+const MAX_LISTED_LABELS = 8;
+
+function describeBeds(t: Translate, beds: BedView[]): string {
+  if (beds.length > MAX_LISTED_LABELS) return t('common.bedCount', { count: beds.length });
+  return beds.map((bed) => bed.label).join(', ');
+}
+
+/** Who holds which beds of `room`, with their instructions. */
+export function AssigneeList({ room }: { room: RoomView }) {
+  const { t } = useTranslation();
+  const unassignedBeds = room.beds.filter((bed) => bed.assignee === null);
+  if (room.beds.length === 0) return null;
+
+  return (
+    <>
+      <SectionHeader title={t('roomDetail.assignedTo')} />
+      <Group>
+        {room.assignments.map((assignment) => (
+          <AssigneeRow key={assignment.id} assignment={assignment} roomBeds={room.beds} />
+        ))}
+        {unassignedBeds.length > 0 && (
+          <ListRow
+            leading={<IconCircle icon="person-outline" tone="neutral" />}
+            title={t('roomDetail.nobody')}
+            subtitle={room.assignments.length > 0 ? describeBeds(t, unassignedBeds) : undefined}
+          />
+        )}
+      </Group>
+    </>
+  );
+}
+
+type RowProps = { assignment: AssignmentView; roomBeds: BedView[] };
+
+function AssigneeRow({ assignment: { housekeeper, bedIds, instructions }, roomBeds }: RowProps) {
+  const { t } = useTranslation();
+  const isWholeRoom = bedIds.length === 0;
+  const beds = roomBeds.filter((bed) => isWholeRoom || bedIds.includes(bed.id));
+  const { cleanCount, totalCount } = getProgress(beds);
+
+  return (
+    <View style={instructions ? styles.withInstructions : undefined}>
+      <ListRow
+        leading={<Avatar name={housekeeper.displayName} />}
+        title={housekeeper.displayName}
+        subtitle={isWholeRoom ? t('reports.note.wholeRoom') : describeBeds(t, beds)}
+        value={totalCount > 0 ? `${cleanCount}/${totalCount}` : undefined}
+      />
+      {instructions ? <Notice icon="chatbubble-ellipses-outline" message={instructions} /> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ withInstructions: { paddingBottom: spacing.md } });
