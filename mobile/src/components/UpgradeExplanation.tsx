@@ -19,7 +19,10 @@ import {
 type PaidFeature = 'liveBoard' | 'maintenance';
 
 const PAID_FEATURES: readonly PaidFeature[] = ['liveBoard', 'maintenance'];
-const FEATURE_ICONS = { liveBoard: 'grid', maintenance: 'construct' } satisfies Record<PaidFeature, IconName>;
+const FEATURE_ICONS = { liveBoard: 'grid', maintenance: 'construct' } satisfies Record<
+  PaidFeature,
+  IconName
+>;
 
 /** Replaces the content of a paid screen on the free plan. */
 export function UpgradeExplanation({ feature }: { feature: PaidFeature }) {

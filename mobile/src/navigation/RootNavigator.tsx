@@ -16,6 +16,7 @@ import { WelcomeScreen } from '../screens/Auth/WelcomeScreen';
 import { BuildingScreen } from '../screens/Building/BuildingScreen';
 import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { InboxScreen } from '../screens/Inbox/InboxScreen';
+import { FullScreenLiveBoardScreen } from '../screens/LiveBoard/FullScreenLiveBoardScreen';
 import { MaintenanceScreen } from '../screens/Maintenance/MaintenanceScreen';
 import { MyRoomsScreen } from '../screens/MyRooms/MyRoomsScreen';
 import { RoomDetailScreen } from '../screens/RoomDetail/RoomDetailScreen';
@@ -58,6 +59,11 @@ const managerScreens = (
     <Stack.Screen name="ManagerTabs" component={ManagerTabs} />
     <Stack.Screen name="Building" component={BuildingScreen} />
     <Stack.Screen name="Team" component={TeamScreen} />
+    <Stack.Screen
+      name="FullScreenLiveBoard"
+      component={FullScreenLiveBoardScreen}
+      options={{ animation: 'fade', autoHideHomeIndicator: true }}
+    />
     <Stack.Screen name="Maintenance" component={MaintenanceScreen} />
     <Stack.Screen name="History" component={HistoryScreen} />
     <Stack.Screen name="Assign" component={AssignScreen} />

@@ -24,6 +24,7 @@ export type RootStackParamList = {
   ManagerTabs: NavigatorScreenParams<ManagerTabParamList> | undefined;
   Building: undefined;
   Team: undefined;
+  FullScreenLiveBoard: undefined;
   Maintenance: undefined;
   History: undefined;
   Assign: undefined;

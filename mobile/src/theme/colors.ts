@@ -25,6 +25,10 @@ export const lightColors = {
   floatingSurface: '#FFFFFF',
   /** The pillow and the turned-back corner of a bed. */
   linen: '#FFFFFF',
+  /** Live board tiles, which stand on the background and are read from a distance. */
+  tileNotStarted: '#CED7DE',
+  tileInProgress: '#FADF94',
+  tileDone: '#B4E4C6',
 };
 
 export type ColorName = keyof typeof lightColors;
@@ -54,6 +58,9 @@ export const darkColors: Colors = {
   inversePrimary: '#0A4D78',
   floatingSurface: '#223846',
   linen: '#527085',
+  tileNotStarted: '#223846',
+  tileInProgress: '#4A3A0E',
+  tileDone: '#15432D',
 };
 
 /** Each tone pairs a text color with the soft background on which it is legible. */

@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 
 export type ListRowProps = Pick<
   PressableProps,
-  'role' | 'aria-label' | 'aria-checked' | 'testID'
+  'role' | 'aria-label' | 'aria-checked' | 'aria-expanded' | 'testID'
 > & {
   title: string;
   subtitle?: string;

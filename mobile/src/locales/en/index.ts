@@ -17,6 +17,7 @@ import { settings } from './settings';
 import { sync } from './sync';
 import { team } from './team';
 import { today } from './today';
+import { upgrade } from './upgrade';
 
 export const en = {
   assign,
@@ -38,4 +39,5 @@ export const en = {
   sync,
   team,
   today,
+  upgrade,
 };

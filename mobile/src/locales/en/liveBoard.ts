@@ -1,34 +1,34 @@
 export const liveBoard = {
-  "title": "Live board",
-  "summary": {
-    "one": "%{clean} of %{count} bed clean",
-    "other": "%{clean} of %{count} beds clean"
+  title: 'Live board',
+  summary: {
+    one: '%{clean} of %{count} bed clean',
+    other: '%{clean} of %{count} beds clean',
   },
-  "enterFullScreen": "Full screen",
-  "exitFullScreen": "Exit full screen",
-  "connectionLost": "Connection lost. This board is not live.",
-  "earlierDay": "Not live. This is the board of %{day}.",
-  "ticketCount": {
-    "one": "%{count} thing to fix",
-    "other": "%{count} things to fix"
+  enterFullScreen: 'Full screen',
+  exitFullScreen: 'Exit full screen',
+  connectionLost: 'Connection lost. This board is not live.',
+  earlierDay: 'Not live. This is the board of %{day}.',
+  ticketCount: {
+    one: '%{count} thing to fix',
+    other: '%{count} things to fix',
   },
-  "statuses": {
-    "notStarted": "not started",
-    "inProgress": "in progress",
-    "done": "done",
-    "nothingToClean": "nothing to clean"
+  statuses: {
+    notStarted: 'not started',
+    inProgress: 'in progress',
+    done: 'done',
+    nothingToClean: 'nothing to clean',
   },
-  "team": {
-    "title": "Team",
-    "empty": "Nobody has rooms yet today.",
-    "unassignedCount": {
-      "one": "%{count} bed unassigned",
-      "other": "%{count} beds unassigned"
-    }
+  team: {
+    title: 'Team',
+    empty: 'Nobody has rooms yet today.',
+    unassignedCount: {
+      one: '%{count} bed unassigned',
+      other: '%{count} beds unassigned',
+    },
   },
-  "empty": {
-    "title": "No rooms yet",
-    "message": "Add your rooms, then watch them turn green here.",
-    "action": "Add rooms"
-  }
+  empty: {
+    title: 'No rooms yet',
+    message: 'Add your rooms, then watch them turn green here.',
+    action: 'Add rooms',
+  },
 };

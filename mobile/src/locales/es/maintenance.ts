@@ -1,46 +1,46 @@
 import type { Messages } from '../types';
 
 export const maintenance: Messages['maintenance'] = {
-  "title": "Mantenimiento",
-  "roomAndBed": "%{room}, cama %{bed}",
-  "photo": "Foto, %{location}",
-  "tabs": {
-    "open": "Abiertas",
-    "inProgress": "En curso",
-    "fixed": "Reparadas"
+  title: 'Mantenimiento',
+  roomAndBed: '%{room}, cama %{bed}',
+  photo: 'Foto, %{location}',
+  tabs: {
+    open: 'Abiertas',
+    inProgress: 'En curso',
+    fixed: 'Reparadas',
   },
-  "statuses": {
-    "open": "Abierta",
-    "inProgress": "En curso",
-    "fixed": "Reparada"
+  statuses: {
+    open: 'Abierta',
+    inProgress: 'En curso',
+    fixed: 'Reparada',
   },
-  "actions": {
-    "open": "Empezar a reparar",
-    "inProgress": "Marcar reparada",
-    "fixed": "Reabrir"
+  actions: {
+    open: 'Empezar a reparar',
+    inProgress: 'Marcar reparada',
+    fixed: 'Reabrir',
   },
-  "moved": {
-    "open": "%{location}: avería reabierta",
-    "inProgress": "%{location}: reparación en curso",
-    "fixed": "%{location}: avería reparada"
+  moved: {
+    open: '%{location}: avería reabierta',
+    inProgress: '%{location}: reparación en curso',
+    fixed: '%{location}: avería reparada',
   },
-  "edit": {
-    "title": "Editar avería",
-    "description": "Descripción",
-    "placeholder": "Quién se encarga, qué piezas, para cuándo"
+  edit: {
+    title: 'Editar avería',
+    description: 'Descripción',
+    placeholder: 'Quién se encarga, qué piezas, para cuándo',
   },
-  "empty": {
-    "open": {
-      "title": "No hay averías abiertas",
-      "message": "Las notas con «Necesita mantenimiento» aparecen aquí."
+  empty: {
+    open: {
+      title: 'No hay averías abiertas',
+      message: 'Las notas con «Necesita mantenimiento» aparecen aquí.',
     },
-    "inProgress": {
-      "title": "No hay reparaciones en curso",
-      "message": "Empieza a reparar una avería abierta y pasará aquí."
+    inProgress: {
+      title: 'No hay reparaciones en curso',
+      message: 'Empieza a reparar una avería abierta y pasará aquí.',
     },
-    "fixed": {
-      "title": "Aún no hay nada reparado",
-      "message": "Las averías reparadas se quedan aquí y puedes reabrirlas."
-    }
-  }
+    fixed: {
+      title: 'Aún no hay nada reparado',
+      message: 'Las averías reparadas se quedan aquí y puedes reabrirlas.',
+    },
+  },
 };

@@ -1,16 +1,17 @@
 import type { Messages } from '../types';
 
 export const upgrade: Messages['upgrade'] = {
-  "liveBoard": {
-    "title": "El Panel en vivo viene con los planes de pago",
-    "benefit": "Habitaciones y personal de un vistazo, también a pantalla completa en recepción."
+  liveBoard: {
+    title: 'El Panel en vivo viene con los planes de pago',
+    benefit: 'Habitaciones y personal de un vistazo, también a pantalla completa en recepción.',
   },
-  "maintenance": {
-    "title": "Mantenimiento viene con los planes de pago",
-    "benefit": "Sigue cada avería hasta que se repare, también las ya avisadas."
+  maintenance: {
+    title: 'Mantenimiento viene con los planes de pago',
+    benefit: 'Sigue cada avería hasta que se repare, también las ya avisadas.',
   },
-  "instructions": "Tu hostel tiene el plan gratuito. Para mejorarlo, envía el código de hostel %{code} a",
-  "action": "Pedir un plan de pago",
-  "mailSubject": "Plan de pago para %{name} (%{code})",
-  "noMailApp": "No se abrió ninguna app de correo. Escribe a %{address}."
+  instructions:
+    'Tu hostel tiene el plan gratuito. Para mejorarlo, envía el código de hostel %{code} a',
+  action: 'Pedir un plan de pago',
+  mailSubject: 'Plan de pago para %{name} (%{code})',
+  noMailApp: 'No se abrió ninguna app de correo. Escribe a %{address}.',
 };

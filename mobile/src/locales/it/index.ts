@@ -17,6 +17,7 @@ import { settings } from './settings';
 import { sync } from './sync';
 import { team } from './team';
 import { today } from './today';
+import { upgrade } from './upgrade';
 
 export const it = {
   assign,
@@ -38,4 +39,5 @@ export const it = {
   sync,
   team,
   today,
+  upgrade,
 };

@@ -1,36 +1,36 @@
 import type { Messages } from '../types';
 
 export const liveBoard: Messages['liveBoard'] = {
-  "title": "Quadro live",
-  "summary": {
-    "one": "Letti puliti: %{clean} su %{count}",
-    "other": "Letti puliti: %{clean} su %{count}"
+  title: 'Quadro live',
+  summary: {
+    one: 'Letti puliti: %{clean} su %{count}',
+    other: 'Letti puliti: %{clean} su %{count}',
   },
-  "enterFullScreen": "Schermo intero",
-  "exitFullScreen": "Esci dallo schermo intero",
-  "connectionLost": "Connessione persa. Il quadro non è aggiornato.",
-  "earlierDay": "Non aggiornato. Questo è il quadro di %{day}.",
-  "ticketCount": {
-    "one": "%{count} guasto da riparare",
-    "other": "%{count} guasti da riparare"
+  enterFullScreen: 'Schermo intero',
+  exitFullScreen: 'Esci dallo schermo intero',
+  connectionLost: 'Connessione persa. Il quadro non è aggiornato.',
+  earlierDay: 'Non aggiornato. Questo è il quadro di %{day}.',
+  ticketCount: {
+    one: '%{count} guasto da riparare',
+    other: '%{count} guasti da riparare',
   },
-  "statuses": {
-    "notStarted": "non iniziata",
-    "inProgress": "in corso",
-    "done": "finita",
-    "nothingToClean": "niente da pulire"
+  statuses: {
+    notStarted: 'non iniziata',
+    inProgress: 'in corso',
+    done: 'finita',
+    nothingToClean: 'niente da pulire',
   },
-  "team": {
-    "title": "Squadra",
-    "empty": "Oggi nessuno ha ancora camere assegnate.",
-    "unassignedCount": {
-      "one": "%{count} letto non assegnato",
-      "other": "%{count} letti non assegnati"
-    }
+  team: {
+    title: 'Squadra',
+    empty: 'Oggi nessuno ha ancora camere assegnate.',
+    unassignedCount: {
+      one: '%{count} letto non assegnato',
+      other: '%{count} letti non assegnati',
+    },
   },
-  "empty": {
-    "title": "Ancora nessuna camera",
-    "message": "Aggiungi le camere e guardale diventare verdi qui.",
-    "action": "Aggiungi camere"
-  }
+  empty: {
+    title: 'Ancora nessuna camera',
+    message: 'Aggiungi le camere e guardale diventare verdi qui.',
+    action: 'Aggiungi camere',
+  },
 };

@@ -1,46 +1,46 @@
 import type { Messages } from '../types';
 
 export const maintenance: Messages['maintenance'] = {
-  "title": "Manutenzione",
-  "roomAndBed": "%{room}, letto %{bed}",
-  "photo": "Foto, %{location}",
-  "tabs": {
-    "open": "Aperti",
-    "inProgress": "In corso",
-    "fixed": "Riparati"
+  title: 'Manutenzione',
+  roomAndBed: '%{room}, letto %{bed}',
+  photo: 'Foto, %{location}',
+  tabs: {
+    open: 'Aperti',
+    inProgress: 'In corso',
+    fixed: 'Riparati',
   },
-  "statuses": {
-    "open": "Aperto",
-    "inProgress": "In corso",
-    "fixed": "Riparato"
+  statuses: {
+    open: 'Aperto',
+    inProgress: 'In corso',
+    fixed: 'Riparato',
   },
-  "actions": {
-    "open": "Inizia i lavori",
-    "inProgress": "Segna riparato",
-    "fixed": "Riapri"
+  actions: {
+    open: 'Inizia i lavori',
+    inProgress: 'Segna riparato',
+    fixed: 'Riapri',
   },
-  "moved": {
-    "open": "%{location}: guasto riaperto",
-    "inProgress": "%{location}: riparazione in corso",
-    "fixed": "%{location}: guasto riparato"
+  moved: {
+    open: '%{location}: guasto riaperto',
+    inProgress: '%{location}: riparazione in corso',
+    fixed: '%{location}: guasto riparato',
   },
-  "edit": {
-    "title": "Modifica guasto",
-    "description": "Descrizione",
-    "placeholder": "Chi se ne occupa, quali ricambi, entro quando"
+  edit: {
+    title: 'Modifica guasto',
+    description: 'Descrizione',
+    placeholder: 'Chi se ne occupa, quali ricambi, entro quando',
   },
-  "empty": {
-    "open": {
-      "title": "Nessun guasto aperto",
-      "message": "Le note con “Serve manutenzione” compaiono qui."
+  empty: {
+    open: {
+      title: 'Nessun guasto aperto',
+      message: 'Le note con “Serve manutenzione” compaiono qui.',
     },
-    "inProgress": {
-      "title": "Nessuna riparazione in corso",
-      "message": "Inizia i lavori su un guasto aperto e lo trovi qui."
+    inProgress: {
+      title: 'Nessuna riparazione in corso',
+      message: 'Inizia i lavori su un guasto aperto e lo trovi qui.',
     },
-    "fixed": {
-      "title": "Ancora nessuna riparazione",
-      "message": "I guasti riparati restano qui e puoi riaprirli."
-    }
-  }
+    fixed: {
+      title: 'Ancora nessuna riparazione',
+      message: 'I guasti riparati restano qui e puoi riaprirli.',
+    },
+  },
 };

@@ -38,7 +38,12 @@ export function PersonWork({ work }: { work: Schemas['PersonWork'] }) {
             <Notice
               key={id}
               icon="timer-outline"
-              message={[t('history.extraMinutes', { minutes }), roomName, formatTime(occurredAt), reason]
+              message={[
+                t('history.extraMinutes', { minutes }),
+                roomName,
+                formatTime(occurredAt),
+                reason,
+              ]
                 .filter(Boolean)
                 .join(' · ')}
             />

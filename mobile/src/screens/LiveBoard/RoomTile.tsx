@@ -19,7 +19,11 @@ interface Appearance {
 }
 
 const APPEARANCES: Record<ProgressStatus, Appearance> = {
-  notStarted: { icon: 'ellipse-outline', foreground: 'textSecondary', background: 'tileNotStarted' },
+  notStarted: {
+    icon: 'ellipse-outline',
+    foreground: 'textSecondary',
+    background: 'tileNotStarted',
+  },
   inProgress: { icon: 'sync', foreground: 'warning', background: 'tileInProgress' },
   done: { icon: 'checkmark-circle', foreground: 'success', background: 'tileDone' },
   nothingToClean: { icon: 'remove', foreground: 'textSecondary', background: null },
@@ -34,7 +38,13 @@ type Props = {
   onPress: (roomId: string) => void;
 };
 
-export const RoomTile = memo(function RoomTile({ room, ticketCount, width, height, onPress }: Props) {
+export const RoomTile = memo(function RoomTile({
+  room,
+  ticketCount,
+  width,
+  height,
+  onPress,
+}: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const { cleanCount, totalCount } = room.progress;
@@ -80,7 +90,12 @@ export const RoomTile = memo(function RoomTile({ room, ticketCount, width, heigh
         </AppText>
         <View style={styles.status}>
           <Icon name={icon} size={iconSize} color={foreground} />
-          <AppText variant={isLarge ? 'heading' : 'label'} color={foreground} numberOfLines={1} style={styles.fraction}>
+          <AppText
+            variant={isLarge ? 'heading' : 'label'}
+            color={foreground}
+            numberOfLines={1}
+            style={styles.fraction}
+          >
             {totalCount > 0 && `${cleanCount}/${totalCount}`}
           </AppText>
           {ticketCount > 0 && <Icon name="construct" size={iconSize} color={foreground} />}

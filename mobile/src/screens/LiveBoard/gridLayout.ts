@@ -23,8 +23,7 @@ export interface GridLayout {
 }
 
 export type GridItem =
-  | { type: 'floor'; key: string; name: string }
-  | { type: 'rooms'; key: string; rooms: RoomView[] };
+  { type: 'floor'; key: string; name: string } | { type: 'rooms'; key: string; rooms: RoomView[] };
 
 function createLayout({ width, fontScale }: GridArea, columnCount: number): GridLayout {
   const tileWidth = Math.floor((width - TILE_GAP * (columnCount - 1)) / columnCount);

@@ -8,4 +8,7 @@ export const TICKET_ACTIONS = {
   open: { nextStatus: 'inProgress', icon: 'hammer-outline', variant: 'filled' },
   inProgress: { nextStatus: 'fixed', icon: 'checkmark', variant: 'filled' },
   fixed: { nextStatus: 'open', icon: 'refresh', variant: 'soft' },
-} as const satisfies Record<TicketStatus, { nextStatus: TicketStatus; icon: IconName; variant: string }>;
+} as const satisfies Record<
+  TicketStatus,
+  { nextStatus: TicketStatus; icon: IconName; variant: string }
+>;
