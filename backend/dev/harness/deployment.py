@@ -42,6 +42,9 @@ def run_deployment(
         "REDIS_NAMESPACE": f"topsheet_{secrets.token_hex(4)}",
         "SECRET_KEY": secrets.token_hex(32),
         "MEDIA_DIRECTORY": str(directory / "media"),
+        "CONTACT_EMAIL": "operator@example.com",
+        # Nothing listens there, so no mail leaves.
+        "SMTP_URL": f"smtp://127.0.0.1:{find_free_port()}",
     }
     config = load_config(environment)
     address = f"127.0.0.1:{find_free_port()}"

@@ -21,6 +21,24 @@ def test_polling_phone_sees_a_write_made_without_redis(
     assert {bed["cleanStatus"] for bed in board["beds"]} == {"clean"}
 
 
+def test_inbox_holds_a_note_written_without_redis(
+    redis_outage, manager, housekeeper, assigned_room
+):
+    with redis_outage:
+        housekeeper.post("/notes", {"roomId": assigned_room.id, "text": "Tap drips"})
+
+    assert manager.get("/notifications")["unreadCount"] == 1
+
+
+def test_write_abandons_its_events_at_the_first_redis_failure(
+    redis_outage, deployment, hostel, room
+):
+    with redis_outage:
+        hostel.manager.write_bed(room.bed_ids[0], state="stayOver")
+
+    assert deployment.api.read_log().count(f"Side effects failed for hostel {hostel.id}") == 1
+
+
 def test_sign_in_succeeds_without_redis(redis_outage, hostel, housekeeper):
     with redis_outage:
         assert hostel.request_sign_in().status_code == 200

@@ -1,10 +1,12 @@
 """Sends events through Redis to the API process that holds each socket."""
 
+import json
 from collections.abc import Iterable, Mapping
 from uuid import UUID
 
 import socketio
 from flask import Flask, current_app
+from redis import Redis
 
 from topsheet.config import REDIS_TIMEOUT_OPTIONS, Config
 from topsheet.schemas.event import EventName
@@ -14,14 +16,22 @@ def get_socket_channel(config: Config) -> str:
     return f"{config.redis_namespace}:socket"
 
 
+class RedisPublisher(socketio.PubSubManager):  # type: ignore[misc]
+    """Raises if Redis fails, so that a write waits for one timeout and not for one per event.
+
+    `RedisManager` logs a failure and returns, and its listener cannot have a socket timeout.
+    """
+
+    def __init__(self, config: Config) -> None:
+        super().__init__(channel=get_socket_channel(config), write_only=True)
+        self.redis = Redis.from_url(config.redis_url, **REDIS_TIMEOUT_OPTIONS)
+
+    def _publish(self, data: object) -> None:
+        self.redis.publish(self.channel, json.dumps(data))
+
+
 def init_publisher(app: Flask, config: Config) -> None:
-    # The listening manager cannot have a socket timeout, so publishing has its own.
-    manager = socketio.RedisManager(
-        config.redis_url,
-        channel=get_socket_channel(config),
-        write_only=True,
-        redis_options=REDIS_TIMEOUT_OPTIONS,
-    )
+    manager = RedisPublisher(config)
     app.extensions["publisher"] = socketio.Server(client_manager=manager, async_mode="threading")
 
 
