@@ -19,7 +19,9 @@ const WORKER_COMMAND = 'celery -A dev.worker worker --pool solo --without-mingle
 type Variables = Record<string, string>;
 
 function getProcessOptions(variables: Variables) {
-  return { cwd: BACKEND_DIRECTORY, env: { ...process.env, ...variables } };
+  // Without cached bytecode, each Python process compiles every library again.
+  const env = { ...process.env, PYTHONDONTWRITEBYTECODE: '', ...variables };
+  return { cwd: BACKEND_DIRECTORY, env };
 }
 
 /** Runs `python -m` with `args` in the server's virtual environment and returns its output. */
