@@ -23,6 +23,9 @@ const textPairs: [ColorName, ColorName][] = [
   ['onInverseSurface', 'inverseSurface'],
   ['inversePrimary', 'inverseSurface'],
   ['textSecondary', 'successSoft'],
+  ['textSecondary', 'tileNotStarted'],
+  ['warning', 'tileInProgress'],
+  ['success', 'tileDone'],
 ];
 for (const { foreground, background } of Object.values(tones)) {
   textPairs.push([foreground, background], ['text', background]);

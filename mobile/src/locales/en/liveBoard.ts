@@ -26,9 +26,4 @@ export const liveBoard = {
       other: '%{count} beds unassigned',
     },
   },
-  empty: {
-    title: 'No rooms yet',
-    message: 'Add your rooms, then watch them turn green here.',
-    action: 'Add rooms',
-  },
 };

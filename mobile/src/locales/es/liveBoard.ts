@@ -28,9 +28,4 @@ export const liveBoard: Messages['liveBoard'] = {
       other: '%{count} camas sin asignar',
     },
   },
-  empty: {
-    title: 'Aún no hay habitaciones',
-    message: 'Añade tus habitaciones y mira aquí cómo se ponen en verde.',
-    action: 'Añadir habitaciones',
-  },
 };

@@ -21,16 +21,11 @@ export const liveBoard: Messages['liveBoard'] = {
     nothingToClean: 'niente da pulire',
   },
   team: {
-    title: 'Squadra',
+    title: 'Team',
     empty: 'Oggi nessuno ha ancora camere assegnate.',
     unassignedCount: {
       one: '%{count} letto non assegnato',
       other: '%{count} letti non assegnati',
     },
-  },
-  empty: {
-    title: 'Ancora nessuna camera',
-    message: 'Aggiungi le camere e guardale diventare verdi qui.',
-    action: 'Aggiungi camere',
   },
 };

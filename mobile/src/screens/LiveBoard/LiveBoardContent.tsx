@@ -1,14 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { fetchLiveBoard } from '../../api/liveBoard';
 import { queryKeys } from '../../api/queryKeys';
-import { EmptyState, FailedState, ScreenScroll } from '../../components/ui';
+import { NoRoomsState } from '../../components/board/NoRoomsState';
+import { FailedState, ScreenScroll } from '../../components/ui';
 import { UpgradeExplanation } from '../../components/UpgradeExplanation';
 import { useBoard } from '../../hooks/useBoard';
 import { useIsPaidPlan } from '../../hooks/useIsPaidPlan';
-import { useTranslation } from '../../locales';
 import { refreshBoard } from '../../stores/boardStore';
 import { ConnectionLine } from './ConnectionLine';
 import { RoomGrid } from './RoomGrid';
@@ -21,8 +20,6 @@ const SIDE_PANEL_WIDTH = 340;
 
 /** Progress comes from the board store, so a cleaned bed shows without a request. */
 export function LiveBoardContent() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const hasSidePanel = useWindowDimensions().width >= SIDE_PANEL_MIN_WINDOW_WIDTH;
   const isPaidPlan = useIsPaidPlan();
   const { view, error } = useBoard();
@@ -45,15 +42,7 @@ export function LiveBoardContent() {
   if (view.rooms.length === 0) {
     return (
       <ScreenScroll>
-        <EmptyState
-          icon="grid"
-          title={t('liveBoard.empty.title')}
-          message={t('liveBoard.empty.message')}
-          action={{
-            label: t('liveBoard.empty.action'),
-            onPress: () => navigation.navigate('Building'),
-          }}
-        />
+        <NoRoomsState />
       </ScreenScroll>
     );
   }
