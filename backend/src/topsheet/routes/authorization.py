@@ -15,7 +15,7 @@ from topsheet.services.hostel_write import HostelWrite
 from topsheet.services.sessions import (
     TokenType,
     authenticate_token,
-    refuse_erased_user,
+    load_session,
     require_permanent_password,
 )
 from topsheet.services.transaction import begin_write, reset_day_if_due
@@ -68,8 +68,10 @@ def get_current_user() -> User:
 @contextmanager
 def begin_current_write() -> Iterator[HostelWrite]:
     """Begin a write to the signed-in user's hostel."""
-    user = get_current_user()
-    with begin_write(user.hostel_id) as write:
-        # A request that was slow to arrive must not store text after its author's erasure.
-        refuse_erased_user(user)
+    session = get_current_session()
+    authenticated_revision = session.user.hostel.revision
+    with begin_write(session.hostel_id) as write:
+        # A write that committed since the authentication may have deactivated or erased the user.
+        if write.hostel.revision != authenticated_revision:
+            load_session(session.id, session.user_id)
         yield write

@@ -40,6 +40,10 @@ class BedSchema(ResponseSchema):
     )
     revision = fields.Integer()
 
+    def get_attribute(self, obj: object, attr: str, default: object) -> object:
+        # Skips marshmallow's mapping and dotted-path lookups, a third of the time of a dump.
+        return getattr(obj, attr)
+
 
 class FloorNameSchema(Schema):
     name = Name(required=True)

@@ -5,7 +5,7 @@ from collections.abc import Collection, Iterable, Sequence
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.orm import subqueryload
 
 from topsheet.errors import ApiError, ErrorCode
@@ -15,6 +15,7 @@ from topsheet.schemas.event import EventName
 from topsheet.services.hostel_write import MANAGERS, HostelWrite
 from topsheet.services.loaders import load_records, select_records
 from topsheet.services.notifications import notify_users
+from topsheet.services.visibility import Visibility
 
 
 @dataclass(frozen=True)
@@ -25,13 +26,20 @@ class RoomSelection:
 
 
 def load_open_assignments(hostel: Hostel, *conditions: ColumnElement[bool]) -> Sequence[Assignment]:
-    return db.session.scalars(
-        select_records(Assignment, hostel)
-        .where(Assignment.board_date == hostel.board_date, Assignment.closed_at.is_(None))
-        .where(*conditions)
-        .options(subqueryload(Assignment.assigned_beds))
-        .order_by(Assignment.created_at, Assignment.id)
-    ).all()
+    statement = _select_open_assignments(hostel).where(*conditions)
+    return db.session.scalars(statement.options(subqueryload(Assignment.assigned_beds))).all()
+
+
+def load_visible_assignments(
+    hostel: Hostel, visibility: Visibility, *conditions: ColumnElement[bool]
+) -> list[Assignment]:
+    """For responses only. They list no beds for a whole room, so those beds are not loaded."""
+    listed_beds = Assignment.assigned_beds.and_(
+        AssignedBed.assignment.has(~Assignment.is_whole_room)
+    )
+    statement = _select_open_assignments(hostel).where(*conditions)
+    assignments = db.session.scalars(statement.options(subqueryload(listed_beds)))
+    return [item for item in assignments if visibility.can_see_work_of(item.housekeeper_id)]
 
 
 def assign_beds(
@@ -122,6 +130,14 @@ def check_housekeepers(hostel: Hostel, user_ids: Collection[UUID]) -> None:
                 f"User {user.id} is not an active housekeeper.",
                 field="housekeeperId",
             )
+
+
+def _select_open_assignments(hostel: Hostel) -> Select[Assignment]:
+    return (
+        select_records(Assignment, hostel)
+        .where(Assignment.board_date == hostel.board_date, Assignment.closed_at.is_(None))
+        .order_by(Assignment.created_at, Assignment.id)
+    )
 
 
 def _resolve_selections(

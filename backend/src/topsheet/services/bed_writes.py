@@ -5,19 +5,25 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import insert, select
+from sqlalchemy import bindparam, insert, select
 
 from topsheet.errors import ApiError, ErrorCode
 from topsheet.extensions import db
 from topsheet.models import Bed, BedEvent, CleanStatus, User, WriteOutcome
 from topsheet.services.assignments import release_beds_of_inactive_users
 from topsheet.services.bed_rules import BedChange, apply_change, is_superseded
-from topsheet.services.holdings import load_holdings_at
+from topsheet.services.holdings import load_holdings, load_holdings_at
 from topsheet.services.hostel_write import HostelWrite
 from topsheet.services.loaders import load_records
 from topsheet.services.room_completion import update_room_cleaned_entries
-from topsheet.services.visibility import load_visibility
+from topsheet.services.visibility import get_visibility
 from topsheet.services.write_stamp import WriteStamp
+
+_LOGGED_OUTCOMES_QUERY = select(BedEvent.bed_id, BedEvent.outcome).where(
+    BedEvent.author_id == bindparam("author_id"), BedEvent.idempotency_key == bindparam("key")
+)
+# With nulls rendered, changes of different kinds go into one batch.
+_INSERT_EVENTS = insert(BedEvent).execution_options(render_nulls=True)
 
 
 @dataclass(frozen=True)
@@ -53,21 +59,22 @@ def write_beds(
     outcomes = _load_logged_outcomes(author, stamp) or _apply_changes(
         write, author, stamp, changes, beds
     )
+    holdings = load_holdings(write.hostel, bed_ids)
+    if not all(holding.is_housekeeper_active for holding in holdings):
+        release_beds_of_inactive_users(write, [bed.id for bed in beds.values() if not bed.is_clean])
+
     active_beds = [bed for bed in beds.values() if bed.archived_at is None]
     return BedWriteResult(
         date=write.hostel.board_date,
         revision=write.revision if write.changed_beds else write.hostel.revision,
-        beds=load_visibility(author, bed_ids).filter_beds(active_beds),
+        beds=get_visibility(author.id, author.role, holdings).filter_beds(active_beds),
         outcomes=outcomes,
     )
 
 
 def _load_logged_outcomes(author: User, stamp: WriteStamp) -> list[BedOutcome]:
-    rows = db.session.execute(
-        select(BedEvent.bed_id, BedEvent.outcome).where(
-            BedEvent.author_id == author.id, BedEvent.idempotency_key == stamp.idempotency_key
-        )
-    )
+    parameters = {"author_id": author.id, "key": stamp.idempotency_key}
+    rows = db.session.execute(_LOGGED_OUTCOMES_QUERY, parameters)
     return [BedOutcome(*row) for row in rows]
 
 
@@ -104,9 +111,6 @@ def _apply_changes(
     _log_changes(author, stamp, changes, outcomes)
     if write.changed_beds:
         update_room_cleaned_entries(write, author, {bed.room_id for bed in write.changed_beds})
-        release_beds_of_inactive_users(
-            write, [bed.id for bed in write.changed_beds if not bed.is_clean]
-        )
     return outcomes
 
 
@@ -114,9 +118,10 @@ def _load_writable_bed_ids(
     author: User, stamp: WriteStamp, changes: Sequence[BedChange]
 ) -> set[UUID]:
     """A housekeeper may write to the beds they held at the time, and undo their own cleaning."""
+    bed_ids = [change.bed_id for change in changes]
     if author.is_manager:
-        return {change.bed_id for change in changes}
-    held_bed_ids = {holding.bed_id for holding in load_holdings_at(author, stamp)}
+        return set(bed_ids)
+    held_bed_ids = {holding.bed_id for holding in load_holdings_at(author, stamp, bed_ids)}
     undone_bed_ids = [
         change.bed_id
         for change in changes
@@ -159,5 +164,4 @@ def _log_changes(
         }
         for change, result in zip(changes, outcomes, strict=True)
     ]
-    # With nulls rendered, rows of different kinds go into one batch.
-    db.session.execute(insert(BedEvent).execution_options(render_nulls=True), rows)
+    db.session.execute(_INSERT_EVENTS, rows)

@@ -8,7 +8,7 @@ from uuid import UUID
 
 from topsheet.extensions import db
 from topsheet.models import Assignment, Bed, ExtraTime, Floor, Hostel, Note, Room, User
-from topsheet.services.assignments import load_open_assignments
+from topsheet.services.assignments import load_visible_assignments
 from topsheet.services.floors import list_floors
 from topsheet.services.loaders import select_records
 from topsheet.services.visibility import Visibility, load_visibility
@@ -43,7 +43,6 @@ def load_board(user: User) -> Board:
     """The revision was read before the rows, so the rows are never older than it claims."""
     hostel = user.hostel
     visibility = load_visibility(user)
-    beds = db.session.scalars(select_records(Bed, hostel).order_by(Bed.sort_index))
     all_rooms = db.session.scalars(select_records(Room, hostel).order_by(Room.sort_index))
     rooms = [room for room in all_rooms if visibility.can_see_room(room.id)]
     floor_ids = {room.floor_id for room in rooms}
@@ -58,15 +57,18 @@ def load_board(user: User) -> Board:
             if visibility.sees_everything or floor.id in floor_ids
         ],
         rooms=rooms,
-        beds=visibility.filter_beds(beds),
-        assignments=[
-            assignment
-            for assignment in load_open_assignments(hostel)
-            if visibility.can_see_work_of(assignment.housekeeper_id)
-        ],
+        beds=_load_beds(hostel, visibility),
+        assignments=load_visible_assignments(hostel, visibility),
         people=[person for person in users if visibility.can_see_work_of(person.id)],
         room_activity=_load_room_activity(hostel, visibility),
     )
+
+
+def _load_beds(hostel: Hostel, visibility: Visibility) -> Sequence[Bed]:
+    statement = select_records(Bed, hostel).order_by(Bed.sort_index)
+    if not visibility.sees_everything:
+        statement = statement.where(Bed.id.in_(visibility.bed_ids))
+    return db.session.scalars(statement).all()
 
 
 def _load_room_activity(hostel: Hostel, visibility: Visibility) -> list[RoomActivity]:

@@ -5,10 +5,10 @@ from collections.abc import Mapping, Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from topsheet.extensions import db
-from topsheet.models import Bed, Role, User, UserSession
+from topsheet.models import Role, User, UserSession
 from topsheet.schemas.bed_write import BedUpdateSchema
 from topsheet.schemas.event import ChangeEventSchema, EventName
 from topsheet.services.holdings import load_holdings
@@ -17,6 +17,14 @@ from topsheet.services.visibility import get_visibility
 
 bed_update_schema = BedUpdateSchema()
 change_event_schema = ChangeEventSchema()
+
+_LISTENERS_QUERY = (
+    select(UserSession.id, User.id, User.role)
+    .join(UserSession.user)
+    .where(
+        UserSession.hostel_id == bindparam("hostel_id"), UserSession.expires_at > bindparam("now")
+    )
+)
 
 
 class Listener(NamedTuple):
@@ -43,11 +51,7 @@ def route_events(write: HostelWrite) -> list[RoutedEvent]:
 
 def _load_listeners(write: HostelWrite) -> list[Listener]:
     """Recipients come from the database, so a revoked session's socket receives nothing."""
-    rows = db.session.execute(
-        select(UserSession.id, User.id, User.role)
-        .join(UserSession.user)
-        .where(UserSession.hostel_id == write.hostel.id, UserSession.expires_at > write.now)
-    )
+    rows = db.session.execute(_LISTENERS_QUERY, {"hostel_id": write.hostel.id, "now": write.now})
     return [Listener(*row) for row in rows]
 
 
@@ -67,14 +71,23 @@ def _route_bed_updates(write: HostelWrite, listeners: Sequence[Listener]) -> lis
     if not write.changed_beds:
         return []
     holdings = load_holdings(write.hostel, [bed.id for bed in write.changed_beds])
-    session_ids_by_beds: dict[tuple[Bed, ...], list[UUID]] = defaultdict(list)
+    update = bed_update_schema.dump(
+        {"date": write.hostel.board_date, "revision": write.revision, "beds": write.changed_beds}
+    )
+    payloads_by_bed_id = {
+        bed.id: payload for bed, payload in zip(write.changed_beds, update["beds"], strict=True)
+    }
+    session_ids_by_bed_ids: dict[tuple[UUID, ...], list[UUID]] = defaultdict(list)
     for listener in listeners:
         visibility = get_visibility(listener.user_id, listener.role, holdings)
-        if beds := visibility.filter_beds(write.changed_beds):
-            session_ids_by_beds[tuple(beds)].append(listener.session_id)
+        if bed_ids := tuple(filter(visibility.can_see_bed, payloads_by_bed_id)):
+            session_ids_by_bed_ids[bed_ids].append(listener.session_id)
 
-    update = {"date": write.hostel.board_date, "revision": write.revision}
     return [
-        RoutedEvent(EventName.BED_UPDATED, bed_update_schema.dump({**update, "beds": beds}), ids)
-        for beds, ids in session_ids_by_beds.items()
+        RoutedEvent(
+            EventName.BED_UPDATED,
+            {**update, "beds": [payloads_by_bed_id[bed_id] for bed_id in bed_ids]},
+            session_ids,
+        )
+        for bed_ids, session_ids in session_ids_by_bed_ids.items()
     ]

@@ -1,14 +1,32 @@
 """Which housekeeper holds which bed, now or at an earlier time."""
 
-from collections.abc import Collection
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Select, or_, select
+from sqlalchemy import any_, bindparam, or_, select
 
 from topsheet.extensions import db
 from topsheet.models import AssignedBed, Assignment, Hostel, User
 from topsheet.services.write_stamp import WriteStamp
+
+_HOLDINGS_QUERY = (
+    select(AssignedBed.bed_id, Assignment.room_id, User.id, Assignment.id, User.active)
+    .join(AssignedBed.assignment)
+    .join(User, User.id == Assignment.housekeeper_id)
+    .where(
+        AssignedBed.hostel_id == bindparam("hostel_id"),
+        AssignedBed.board_date == bindparam("board_date"),
+    )
+)
+_CURRENT_HOLDINGS_QUERY = _HOLDINGS_QUERY.where(AssignedBed.released_at.is_(None))
+_PAST_HOLDINGS_QUERY = _HOLDINGS_QUERY.where(
+    User.id == bindparam("housekeeper_id"),
+    AssignedBed.created_at <= bindparam("instant"),
+    or_(AssignedBed.released_at.is_(None), AssignedBed.released_at > bindparam("instant")),
+)
+_IS_LISTED_BED = AssignedBed.bed_id == any_(bindparam("bed_ids"))
+_CURRENT_BED_HOLDINGS_QUERY = _CURRENT_HOLDINGS_QUERY.where(_IS_LISTED_BED)
+_PAST_BED_HOLDINGS_QUERY = _PAST_HOLDINGS_QUERY.where(_IS_LISTED_BED)
 
 
 class Holding(NamedTuple):
@@ -16,33 +34,30 @@ class Holding(NamedTuple):
     room_id: UUID
     housekeeper_id: UUID
     assignment_id: UUID
+    is_housekeeper_active: bool
 
 
-def load_holdings(hostel: Hostel, bed_ids: Collection[UUID] | None = None) -> list[Holding]:
+def load_holdings(hostel: Hostel, bed_ids: list[UUID] | None = None) -> list[Holding]:
     """Load the current holder of each assigned bed, or of each assigned bed in `bed_ids`."""
-    statement = _select_holdings().where(
-        AssignedBed.hostel_id == hostel.id,
-        AssignedBed.board_date == hostel.board_date,
-        AssignedBed.released_at.is_(None),
+    rows = db.session.execute(
+        _CURRENT_HOLDINGS_QUERY if bed_ids is None else _CURRENT_BED_HOLDINGS_QUERY,
+        {"hostel_id": hostel.id, "board_date": hostel.board_date, "bed_ids": bed_ids},
     )
-    if bed_ids is not None:
-        statement = statement.where(AssignedBed.bed_id.in_(bed_ids))
-    return [Holding(*row) for row in db.session.execute(statement)]
+    return [Holding(*row) for row in rows]
 
 
-def load_holdings_at(housekeeper: User, stamp: WriteStamp) -> list[Holding]:
-    """Load what `housekeeper` held when they made the write with `stamp`."""
-    statement = _select_holdings().where(
-        Assignment.hostel_id == housekeeper.hostel_id,
-        Assignment.board_date == stamp.board_date,
-        Assignment.housekeeper_id == housekeeper.id,
-        AssignedBed.created_at <= stamp.occurred_at,
-        or_(AssignedBed.released_at.is_(None), AssignedBed.released_at > stamp.occurred_at),
+def load_holdings_at(
+    housekeeper: User, stamp: WriteStamp, bed_ids: list[UUID] | None = None
+) -> list[Holding]:
+    """Load the beds, all or of `bed_ids`, that `housekeeper` held at the time of `stamp`."""
+    rows = db.session.execute(
+        _PAST_HOLDINGS_QUERY if bed_ids is None else _PAST_BED_HOLDINGS_QUERY,
+        {
+            "hostel_id": housekeeper.hostel_id,
+            "board_date": stamp.board_date,
+            "housekeeper_id": housekeeper.id,
+            "instant": stamp.occurred_at,
+            "bed_ids": bed_ids,
+        },
     )
-    return [Holding(*row) for row in db.session.execute(statement)]
-
-
-def _select_holdings() -> Select[UUID, UUID, UUID, UUID]:
-    return select(
-        AssignedBed.bed_id, Assignment.room_id, Assignment.housekeeper_id, Assignment.id
-    ).join(AssignedBed.assignment)
+    return [Holding(*row) for row in rows]

@@ -1,10 +1,11 @@
 """Every id that a request names loads through these functions, which scope it to one hostel."""
 
 from collections.abc import Collection
+from functools import cache
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, any_, bindparam, func, select
 
 from topsheet.errors import ApiError, ErrorCode
 from topsheet.extensions import db
@@ -16,20 +17,15 @@ RecordT = TypeVar("RecordT", bound=HostelRecord)
 def select_records(
     model: type[RecordT], hostel: Hostel, *, include_archived: bool = False
 ) -> Select[RecordT]:
-    statement = select(model).where(model.hostel_id == hostel.id)
-    if issubclass(model, ArchivableRecord) and not include_archived:
-        return statement.where(model.archived_at.is_(None))
-    return statement
+    return _select_active(model, include_archived).where(model.hostel_id == hostel.id)
 
 
 def load_records(
     model: type[RecordT], hostel: Hostel, ids: Collection[UUID], *, include_archived: bool = False
 ) -> dict[UUID, RecordT]:
     """Load the rows with `ids`. An unknown id and another hostel's id are the same 404."""
-    statement = select_records(model, hostel, include_archived=include_archived)
     rows = db.session.scalars(
-        # A row that was read before the hostel's lock was taken may have changed since.
-        statement.where(model.id.in_(ids)).execution_options(populate_existing=True)
+        _build_id_query(model, include_archived), {"hostel_id": hostel.id, "ids": list(ids)}
     )
     records = {record.id: record for record in rows}
     for record_id in ids:
@@ -46,3 +42,19 @@ def load_record(
 
 def count_rows(statement: Select[RecordT]) -> int:
     return db.session.execute(select(func.count()).select_from(statement.subquery())).scalar_one()
+
+
+def _select_active(model: type[RecordT], include_archived: bool) -> Select[RecordT]:
+    if issubclass(model, ArchivableRecord) and not include_archived:
+        return select(model).where(model.archived_at.is_(None))
+    return select(model)
+
+
+@cache
+def _build_id_query(model: type[RecordT], include_archived: bool) -> Select[RecordT]:
+    return (
+        _select_active(model, include_archived)
+        .where(model.hostel_id == bindparam("hostel_id"), model.id == any_(bindparam("ids")))
+        # A row that was read before the hostel's lock was taken may have changed since.
+        .execution_options(populate_existing=True)
+    )

@@ -10,7 +10,7 @@ from sqlalchemy.orm import joinedload
 from topsheet.errors import ApiError, ErrorCode
 from topsheet.extensions import db
 from topsheet.models import Assignment, Bed, ExtraTime, Note, Room, User
-from topsheet.services.assignments import load_open_assignments
+from topsheet.services.assignments import load_visible_assignments
 from topsheet.services.loaders import load_record, load_records, select_records
 from topsheet.services.visibility import load_visibility
 
@@ -43,11 +43,7 @@ def load_room_detail(user: User, room_id: UUID) -> RoomDetail:
         .where(Bed.room_id == room.id, Bed.archived_at.is_not_distinct_from(room.archived_at))
         .order_by(Bed.sort_index)
     ).all()
-    assignments = [
-        assignment
-        for assignment in load_open_assignments(hostel, Assignment.room_id == room.id)
-        if visibility.can_see_work_of(assignment.housekeeper_id)
-    ]
+    assignments = load_visible_assignments(hostel, visibility, Assignment.room_id == room.id)
     people = load_records(User, hostel, [assignment.housekeeper_id for assignment in assignments])
 
     first_date = hostel.board_date - MANAGER_LOOKBACK if user.is_manager else hostel.board_date

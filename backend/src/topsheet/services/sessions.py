@@ -8,7 +8,7 @@ from uuid import UUID
 from flask_jwt_extended import create_access_token, create_refresh_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import ColumnElement, bindparam, delete, select, update
 from sqlalchemy.orm import joinedload
 
 from topsheet.clock import get_now
@@ -22,6 +22,14 @@ ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 SESSION_LIFETIME = timedelta(days=90)
 
 TokenType = Literal["access", "refresh"]
+
+_SESSION_QUERY = (
+    select(UserSession)
+    .where(UserSession.id == bindparam("session_id"))
+    .options(
+        joinedload(UserSession.user).options(joinedload(User.hostel), joinedload(User.credential))
+    )
+)
 
 
 @dataclass(frozen=True)
@@ -69,27 +77,18 @@ def authenticate_token(token: str, *token_types: TokenType) -> UserSession:
     if claims["type"] not in token_types:
         raise ApiError(401, ErrorCode.INVALID_TOKEN, f"Expected token type {token_types[0]}.")
 
-    session = db.session.scalar(
-        select(UserSession)
-        .where(UserSession.id == UUID(claims["sessionId"]))
-        .options(
-            joinedload(UserSession.user).options(
-                joinedload(User.hostel), joinedload(User.credential)
-            )
-        )
-    )
-    if session:
+    return load_session(UUID(claims["sessionId"]), UUID(claims["sub"]))
+
+
+def load_session(session_id: UUID, user_id: UUID) -> UserSession:
+    """Load an open session, or refuse with the reason that it ended."""
+    if session := db.session.scalar(_SESSION_QUERY, {"session_id": session_id}):
         return session
-    user = db.session.get(User, UUID(claims["sub"]))
-    if user is None or user.deletion_requested_at:
-        raise ApiError(401, ErrorCode.ACCOUNT_ERASED, "The account was erased.")
-    raise ApiError(401, ErrorCode.SESSION_ENDED, "The session has ended.")
-
-
-def refuse_erased_user(user: User) -> None:
-    """Reads the database, because `user` may have asked for deletion since it was loaded."""
-    if db.session.scalar(select(User.deletion_requested_at).where(User.id == user.id)):
-        raise ApiError(401, ErrorCode.ACCOUNT_ERASED, "The account was erased.")
+    if db.session.scalar(
+        select(User.id).where(User.id == user_id, User.deletion_requested_at.is_(None))
+    ):
+        raise ApiError(401, ErrorCode.SESSION_ENDED, "The session has ended.")
+    raise ApiError(401, ErrorCode.ACCOUNT_ERASED, "The account was erased.")
 
 
 def require_permanent_password(user: User) -> None:

@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from topsheet.clock import get_now
 from topsheet.errors import ApiError, ErrorCode
@@ -18,6 +18,13 @@ from topsheet.services.hostel_write import HostelWrite
 from topsheet.task_queue import enqueue_task
 
 logger = logging.getLogger(__name__)
+
+_HOSTEL_LOCK_QUERY = (
+    select(Hostel)
+    .where(Hostel.id == bindparam("hostel_id"))
+    .with_for_update(key_share=True)  # FOR NO KEY UPDATE
+    .execution_options(populate_existing=True)
+)
 
 
 @contextmanager
@@ -50,12 +57,7 @@ def reset_day_if_due(hostel: Hostel) -> None:
 
 
 def _lock_hostel(hostel_id: UUID) -> Hostel:
-    hostel = db.session.scalar(
-        select(Hostel)
-        .where(Hostel.id == hostel_id)
-        .with_for_update(key_share=True)  # FOR NO KEY UPDATE
-        .execution_options(populate_existing=True)
-    )
+    hostel = db.session.scalar(_HOSTEL_LOCK_QUERY, {"hostel_id": hostel_id})
     if hostel is None:
         raise ApiError(401, ErrorCode.ACCOUNT_ERASED, f"Hostel {hostel_id} was erased.")
     return hostel

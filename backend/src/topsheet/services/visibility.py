@@ -47,7 +47,7 @@ def get_visibility(user_id: UUID, role: Role, holdings: Iterable[Holding]) -> Vi
     )
 
 
-def load_visibility(user: User, bed_ids: list[UUID] | None = None) -> Visibility:
-    """Load what `user` may see today. `bed_ids` narrows the query to the beds of interest."""
-    holdings = [] if user.is_manager else load_holdings(user.hostel, bed_ids)
+def load_visibility(user: User) -> Visibility:
+    """Load what `user` may see today."""
+    holdings = [] if user.is_manager else load_holdings(user.hostel)
     return get_visibility(user.id, user.role, holdings)
