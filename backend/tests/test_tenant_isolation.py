@@ -11,6 +11,8 @@ from topsheet.extensions import db
 from topsheet.models import Base
 
 NEW_ROOM = {"name": "Annex", "type": "private"}
+# The id in their path names a phone, which belongs to no hostel.
+PUSH_TOKEN_ROUTES = {"PUT /me/push-tokens/:id", "DELETE /me/push-tokens/:id"}
 
 
 def build_assignment(user_id, room_id, bed_ids=()):
@@ -45,6 +47,16 @@ CASES = [
     ("PUT /beds/:id/label", lambda own, other: (other.bed, {"label": "Z"})),
     ("PATCH /maintenance-tickets/:id", lambda own, other: (other.ticket, {"status": "fixed"})),
     ("DELETE /beds/:id", lambda own, other: (other.bed, None)),
+    ("GET /rooms/:id", lambda own, other: (other.room, None)),
+    ("POST /notes", lambda own, other: (None, {"roomId": other.room, "text": "Hi"})),
+    (
+        "POST /notes",
+        lambda own, other: (None, {"roomId": own.room, "bedId": other.bed, "text": "Hi"}),
+    ),
+    ("POST /extra-time", lambda own, other: (None, {"roomId": other.room, "minutes": 5})),
+    ("POST /requests/:id/approve", lambda own, other: (other.request, {"roomId": own.room})),
+    ("POST /requests/:id/approve", lambda own, other: (own.request, {"roomId": other.room})),
+    ("POST /requests/:id/reject", lambda own, other: (other.request, {})),
     ("POST /assignments", lambda own, other: (None, build_assignment(other.user, own.room))),
     ("POST /assignments", lambda own, other: (None, build_assignment(own.user, other.room))),
     ("POST /assignments", lambda own, other: (None, build_assignment(None, other.room))),
@@ -67,6 +79,7 @@ def populate_hostel(hostel):
     housekeeper.post("/notes", {"roomId": room.id, "text": "Tap drips", "maintenance": True})
     return SimpleNamespace(
         ticket=hostel.manager.get("/maintenance-tickets")["tickets"][0]["id"],
+        request=housekeeper.post("/requests", {})["id"],
         housekeeper=housekeeper,
         user=housekeeper.id,
         floor=hostel.floor_id,
@@ -88,7 +101,7 @@ def load_hostel_rows(app, hostel):
 def test_every_route_with_an_id_in_its_path_has_a_case():
     routes = {route for route, role in PERMISSIONS.items() if ":id" in route and role != "public"}
 
-    assert routes <= {route for route, _ in CASES}
+    assert routes - PUSH_TOKEN_ROUTES <= {route for route, _ in CASES}
 
 
 @pytest.mark.parametrize(("route", "build_request"), CASES)

@@ -93,6 +93,21 @@ export class Hostel {
     return { ...housekeeper, password: PASSWORD };
   }
 
+  /** Adds another manager, who has already chosen a password. */
+  async addManager(displayName = 'Paolo Greco'): Promise<Manager> {
+    const email = createEmail();
+    await this.manager.api.POST('/users', {
+      body: { role: 'manager', displayName, email, temporaryPassword: TEMPORARY_PASSWORD },
+    });
+    const body = { email, password: TEMPORARY_PASSWORD };
+    const session = await getData(createApiClient().POST('/auth/manager/login', { body }));
+    const api = createApiClient(session.accessToken);
+    await api.POST('/auth/password', {
+      body: { currentPassword: TEMPORARY_PASSWORD, newPassword: PASSWORD },
+    });
+    return { id: session.user.id, displayName, email, password: PASSWORD, api };
+  }
+
   async assignRoom(
     housekeeper: Housekeeper,
     room: Room,

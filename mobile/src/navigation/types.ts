@@ -5,7 +5,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type ManagerTabParamList = {
   Today: undefined;
   Live: undefined;
-  Requests: { requestId?: string } | undefined;
+  Requests: { requestId?: string; step?: 'approve' | 'reject' } | undefined;
   Inbox: undefined;
   Hostel: undefined;
 };

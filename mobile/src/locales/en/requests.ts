@@ -1,1 +1,41 @@
-export const requests = {};
+export const requests = {
+  waitingCount: { one: '%{count} waiting for an answer', other: '%{count} waiting for an answer' },
+  noMessage: 'Asks for an extra room.',
+  photoOf: 'Photo from %{name}',
+  approve: 'Approve',
+  reject: 'Reject',
+  approveRequestOf: "Approve %{name}'s request",
+  rejectRequestOf: "Reject %{name}'s request",
+  detailsTitle: 'Request',
+  answered: 'Recently answered',
+  empty: {
+    title: 'No requests waiting',
+    message: 'When a housekeeper asks for an extra room, you answer here.',
+  },
+  outcome: {
+    approved: 'Approved: %{room}',
+    rejected: 'Rejected',
+    rejectedWithReason: 'Rejected: %{reason}',
+    answeredBy: 'Answered by %{name}, %{time}',
+  },
+  picker: {
+    title: 'Choose a room',
+    subtitle: '%{name} gets the room you tap straight away.',
+    search: 'Search rooms',
+    unassigned: 'Unassigned',
+    assigned: 'With someone else',
+    finished: 'Nothing left to clean',
+    reassignHint: 'The whole room moves, and whoever has it now is told.',
+    moreRooms: { one: 'Search to find %{count} more.', other: 'Search to find %{count} more.' },
+    noMatch: 'No room matches',
+    noRooms: 'No other room to give',
+    noRoomsHint: 'Add a room under Hostel, or reject the request.',
+    saved: '%{room} assigned to %{name}',
+  },
+  rejection: {
+    title: 'Reject request',
+    subtitle: '%{name} will see your answer.',
+    reason: 'Reason (optional)',
+    saved: 'Request rejected',
+  },
+};

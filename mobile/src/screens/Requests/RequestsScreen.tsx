@@ -1,9 +1,56 @@
-import { Screen, ScreenHeader } from '../../components/ui';
+import { useCallback } from 'react';
 
-export function RequestsScreen() {
+import { SettingsButton } from '../../components/SettingsButton';
+import {
+  FailedState,
+  ListSkeleton,
+  PullToRefresh,
+  Screen,
+  ScreenHeader,
+  ScreenScroll,
+  StaleLine,
+} from '../../components/ui';
+import { useRoomRequests } from '../../hooks/useRoomRequests';
+import { useTranslation } from '../../locales';
+import type { TabScreenProps } from '../../navigation/types';
+import { RequestList } from './RequestList';
+import { RequestSheet } from './RequestSheet';
+
+/** The route's parameters hold the open sheet, so that an inbox entry or a push can open one. */
+export function RequestsScreen({ navigation, route }: TabScreenProps<'Requests'>) {
+  const { t } = useTranslation();
+  const { data, error, refetch } = useRoomRequests();
+  const { requestId, step } = route.params ?? {};
+  const request = data && [...data.pending, ...data.answered].find(({ id }) => id === requestId);
+  const pendingCount = data?.pending.length ?? 0;
+  const closeSheet = useCallback(() => navigation.replaceParams({}), [navigation]);
+
   return (
     <Screen>
-      <ScreenHeader title="Requests" />
+      <ScreenHeader
+        title={t('common.tabs.requests')}
+        subtitle={pendingCount ? t('requests.waitingCount', { count: pendingCount }) : undefined}
+        actions={<SettingsButton />}
+      />
+      <ScreenScroll refreshControl={<PullToRefresh onRefresh={refetch} />}>
+        {!data && (error ? <FailedState error={error} onRetry={refetch} /> : <ListSkeleton />)}
+        {data && error && <StaleLine onRetry={refetch} />}
+        {data && (
+          <RequestList
+            {...data}
+            onOpen={(id, firstStep) => navigation.replaceParams({ requestId: id, step: firstStep })}
+          />
+        )}
+      </ScreenScroll>
+      {request && (
+        <RequestSheet
+          key={request.id}
+          request={request}
+          step={step}
+          onAnswer={(nextStep) => navigation.setParams({ step: nextStep })}
+          onClose={closeSheet}
+        />
+      )}
     </Screen>
   );
 }
