@@ -1,0 +1,54 @@
+import { openHostelSection } from '../support/hostelTab';
+import { failRequests } from '../support/requestStates';
+import { expect, test } from '../support/screenshotFixtures';
+
+test('First login', async ({ phone, hostel, t, capture }) => {
+  await phone.signIn(hostel.manager);
+  await phone.tapButton(new RegExp(`^${t('building.steps.team.title')}`));
+  await expect(phone.getText(t('team.empty.title'))).toBeVisible();
+  await capture('01-empty');
+
+  await phone.tapButton(t('team.empty.action'));
+  await phone.fillField(t('team.fields.name'), 'Maria Kovač');
+  await capture('02-new-login');
+  await phone.tapButton(t('team.add.submit'));
+  await expect(phone.getButton(t('hostel.sharing.share'))).toBeVisible();
+  await capture('03-handover');
+});
+
+test('Team', async ({ phone, sample, t, capture }) => {
+  await sample.hostel.addNewHousekeeper(
+    'María de los Ángeles Fernández-Villaverde',
+    'maria.de.los.angeles',
+  );
+  await sample.manager.api.PATCH('/users/{user_id}', {
+    params: { path: { user_id: sample.amina.id } },
+    body: { active: false },
+  });
+  await phone.signIn(sample.manager);
+  await openHostelSection(phone, t, 'team');
+  await expect(phone.getText('Tomás Rey')).toBeVisible();
+  await capture('04-list');
+
+  await phone.tapButton(/^María de los/);
+  await capture('05-member');
+  await phone.tapButton(t('team.reset.action'));
+  await capture('06-reset-password');
+  await phone.tapButton(t('team.reset.confirm'));
+  await expect(phone.getButton(t('hostel.sharing.share'))).toBeVisible();
+  await capture('07-handover-long-name');
+  await phone.tapButton(t('common.done'));
+  await expect(phone.page.getByRole('dialog')).toBeHidden();
+
+  await phone.tapButton(/^Maria Kovač/);
+  await phone.tapButton(t('team.deactivation.action'));
+  await capture('08-deactivate');
+});
+
+test('Failed', { tag: '@state' }, async ({ phone, sample, t, capture }) => {
+  await failRequests(phone.page, 'GET /users');
+  await phone.signIn(sample.manager);
+  await openHostelSection(phone, t, 'team');
+  await expect(phone.getButton(t('common.retry'))).toBeVisible();
+  await capture('09-failed');
+});
