@@ -1,7 +1,5 @@
-import type { Schemas } from '../api/types';
+import type { NotePreset } from './describeNote';
 import type { PendingWrite } from './pendingWrite';
-
-export type NotePreset = NonNullable<Schemas['Note']['preset']>;
 
 export interface NoteValues {
   preset: NotePreset | null;

@@ -3,12 +3,14 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import { useBottomSpace } from '../../hooks/useBottomSpace';
 import { useTranslation } from '../../locales';
-import { undoCleaning, useUndoStore, type Cleaning } from '../../stores/undoStore';
+import { UNDO_WINDOW_MS, undoCleaning, useUndoStore, type Cleaning } from '../../stores/undoStore';
 import { createStyles, sizes, spacing } from '../../theme';
 import { AppText, FloatingBar, PressableScale } from '../ui';
 
 const BAR_HEIGHT = sizes.control + spacing.xxs;
 const TICK_INTERVAL_MS = 250;
+/** The bar can appear under the finger, so the second half of a double tap must not undo. */
+const DOUBLE_TAP_MS = 400;
 
 /** Returns the bottom padding that lets the end of a list scroll clear of the undo bar. */
 export function useUndoBarSpace(): number {
@@ -21,28 +23,24 @@ export function UndoBar() {
   return cleaning && <CleaningBar key={cleaning.expiresAt} cleaning={cleaning} />;
 }
 
-function getSecondsUntil(time: number): number {
-  return Math.ceil((time - Date.now()) / 1000);
-}
-
-function useSecondsUntil(time: number): number {
-  const [seconds, setSeconds] = useState(() => getSecondsUntil(time));
+function useRemainingMs(endTime: number): number {
+  const [now, setNow] = useState(Date.now);
   useEffect(() => {
-    const timer = setInterval(() => setSeconds(getSecondsUntil(time)), TICK_INTERVAL_MS);
+    const timer = setInterval(() => setNow(Date.now()), TICK_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [time]);
-  return seconds;
+  }, []);
+  return endTime - now;
 }
 
 function CleaningBar({ cleaning: { bedIds, description, expiresAt } }: { cleaning: Cleaning }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const bottom = useBottomSpace();
-  const seconds = useSecondsUntil(expiresAt);
+  const remainingMs = useRemainingMs(expiresAt);
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(description), [description]);
 
-  if (seconds <= 0) return null;
+  if (remainingMs <= 0) return null;
   return (
     <FloatingBar bottom={bottom} style={styles.bar}>
       <View style={styles.description}>
@@ -52,11 +50,12 @@ function CleaningBar({ cleaning: { bedIds, description, expiresAt } }: { cleanin
       </View>
       <PressableScale
         aria-label={t('myRooms.undo.action')}
+        disabled={UNDO_WINDOW_MS - remainingMs < DOUBLE_TAP_MS}
         onPress={() => undoCleaning(bedIds)}
         style={styles.button}
       >
         <AppText variant="button" color="inversePrimary" style={styles.countdown}>
-          {`${t('myRooms.undo.action')} (${seconds})`}
+          {`${t('myRooms.undo.action')} (${Math.ceil(remainingMs / 1000)})`}
         </AppText>
       </PressableScale>
     </FloatingBar>

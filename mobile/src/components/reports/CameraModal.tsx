@@ -68,7 +68,8 @@ export function CameraModal({ onCapture, onUnavailable, onClose }: Props) {
                   accessible
                   alt={t('reports.photo.preview')}
                   source={photoUri}
-                  style={StyleSheet.absoluteFill}
+                  contentFit="contain"
+                  style={styles.review}
                 />
               )}
             </View>
@@ -118,6 +119,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radius.sheet,
     backgroundColor: darkColors.background,
   },
+  review: { flex: 1, backgroundColor: darkColors.background },
   controls: { justifyContent: 'center', minHeight: SHUTTER_SIZE },
   shutterRow: {
     flexDirection: 'row',

@@ -6,10 +6,7 @@ import { spacing } from '../../theme';
 import { AppText, ButtonRow, Chip, IconButton } from '../ui';
 
 const STEP_MINUTES = 5;
-const QUICK_CHOICE_ROWS = [
-  [10, 15, 30],
-  [45, 60, 90],
-];
+const QUICK_CHOICES = [10, 15, 30, 60];
 
 type Props = { value: number; onChange: (minutes: number) => void };
 
@@ -19,7 +16,7 @@ export function MinutesPicker({ value, onChange }: Props) {
   const unit = t('reports.extraTime.unit');
 
   return (
-    <View style={styles.rows}>
+    <View>
       <View style={styles.stepper}>
         <IconButton
           size="large"
@@ -44,32 +41,29 @@ export function MinutesPicker({ value, onChange }: Props) {
           onPress={() => onChange(value + STEP_MINUTES)}
         />
       </View>
-      <View role="radiogroup" style={styles.rows}>
-        {QUICK_CHOICE_ROWS.map((choices, index) => (
-          <ButtonRow key={index}>
-            {choices.map((minutes) => (
-              <Chip
-                key={minutes}
-                size="large"
-                label={t('reports.extraTime.minutes', { minutes })}
-                isSelected={minutes === value}
-                onPress={() => onChange(minutes)}
-              />
-            ))}
-          </ButtonRow>
-        ))}
+      <View role="radiogroup" aria-label={unit}>
+        <ButtonRow>
+          {QUICK_CHOICES.map((minutes) => (
+            <Chip
+              key={minutes}
+              size="large"
+              label={String(minutes)}
+              isSelected={minutes === value}
+              onPress={() => onChange(minutes)}
+            />
+          ))}
+        </ButtonRow>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  rows: { gap: spacing.xs },
   stepper: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.md,
   },
   value: { alignItems: 'center', minWidth: 150 },
 });

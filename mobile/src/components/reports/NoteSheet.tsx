@@ -4,7 +4,8 @@ import { z } from 'zod';
 
 import { limits } from '../../api/limits';
 import type { RoomView } from '../../domain/boardView';
-import type { NotePreset, NoteValues } from '../../domain/report';
+import { NOTE_PRESETS, type NotePreset } from '../../domain/describeNote';
+import type { NoteValues } from '../../domain/report';
 import { useSubmit, useZodForm } from '../../forms';
 import { useTranslation, type Translate } from '../../locales';
 import { addNote } from '../../stores/writeActions';
@@ -34,7 +35,7 @@ const EMPTY_NOTE: NoteValues = {
 function createNoteSchema(t: Translate) {
   return z
     .object({
-      preset: z.custom<NotePreset>().nullable(),
+      preset: z.enum(NOTE_PRESETS).nullable(),
       text: textField,
       bedId: z.string().nullable(),
       maintenance: z.boolean(),

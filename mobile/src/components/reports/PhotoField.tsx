@@ -8,7 +8,8 @@ import { useTranslation } from '../../locales';
 import { getServices } from '../../services/registry';
 import { pickReportPhoto } from '../../stores/interruptedReport';
 import { createStyles, radius, spacing } from '../../theme';
-import { AppText, Button, ButtonRow, IconButton, Notice } from '../ui';
+import { ActionTiles } from '../board/ActionTiles';
+import { AppText, Button, IconButton, Notice } from '../ui';
 import { CameraModal } from './CameraModal';
 
 type Props = {
@@ -77,20 +78,22 @@ export function PhotoField({ report, onChange }: Props) {
           </View>
         </View>
       ) : (
-        <ButtonRow>
-          <Button
-            variant="soft"
-            icon="camera-outline"
-            label={t('reports.photo.take')}
-            onPress={openCamera}
-          />
-          <Button
-            variant="soft"
-            icon="images-outline"
-            label={t('reports.photo.choose')}
-            onPress={openLibrary}
-          />
-        </ButtonRow>
+        <ActionTiles
+          actions={[
+            {
+              icon: 'camera',
+              tone: 'primary',
+              label: t('reports.photo.take'),
+              onPress: openCamera,
+            },
+            {
+              icon: 'images',
+              tone: 'primary',
+              label: t('reports.photo.choose'),
+              onPress: openLibrary,
+            },
+          ]}
+        />
       )}
       {refusedSource && (
         <>

@@ -1,10 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { NotePreset } from '../../domain/report';
+import { describePreset, NOTE_PRESETS, type NotePreset } from '../../domain/describeNote';
 import { useTranslation } from '../../locales';
 import { radius, sizes, spacing, useColors } from '../../theme';
-import { describePreset } from '../../domain/describeNote';
-import { AppText, ButtonRow, Icon, PressableScale, type IconName } from '../ui';
+import { AppText, Icon, PressableScale, type IconName } from '../ui';
+
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 const PRESET_ICONS: Record<NotePreset, IconName> = {
   guestStillHere: 'person-outline',
@@ -19,19 +20,21 @@ type Props = { value: NotePreset | null; onChange: (preset: NotePreset | null) =
 export function PresetPicker({ value, onChange }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
+  const flexBasis = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '40%';
 
   function renderPreset(preset: NotePreset) {
     const isChosen = preset === value;
     const label = describePreset(t, preset);
     return (
       <PressableScale
+        key={preset}
         role="radio"
         aria-label={label}
         aria-checked={isChosen}
         onPress={() => onChange(isChosen ? null : preset)}
         style={[
           styles.preset,
-          { backgroundColor: colors[isChosen ? 'primary' : 'surfaceVariant'] },
+          { flexBasis, backgroundColor: colors[isChosen ? 'primary' : 'surfaceVariant'] },
         ]}
       >
         <Icon name={PRESET_ICONS[preset]} size={20} color={isChosen ? 'onPrimary' : 'primary'} />
@@ -43,27 +46,22 @@ export function PresetPicker({ value, onChange }: Props) {
   }
 
   return (
-    <View role="radiogroup" style={styles.rows}>
-      <ButtonRow>
-        {renderPreset('guestStillHere')}
-        {renderPreset('belongingsLeft')}
-      </ButtonRow>
-      <ButtonRow>
-        {renderPreset('outOfLinen')}
-        {renderPreset('somethingBroken')}
-      </ButtonRow>
+    <View role="radiogroup" style={styles.grid}>
+      {NOTE_PRESETS.map(renderPreset)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  rows: { gap: spacing.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   preset: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: sizes.row,
-    paddingHorizontal: spacing.sm,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.xxs,
     paddingVertical: spacing.xxs,
     borderRadius: radius.field,
   },

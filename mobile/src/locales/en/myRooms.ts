@@ -1,5 +1,6 @@
 export const myRooms = {
   title: 'My rooms',
+  stale: '%{date} · not up to date',
   bedsToGo: { one: 'bed to go', other: 'beds to go' },
   roomDone: 'Room done',
   doneAt: 'Done at %{time}',
@@ -24,7 +25,7 @@ export const myRooms = {
     title: 'All done',
     message: {
       one: 'Your bed for today is ready. Thank you!',
-      other: 'All %{count} of your beds are ready. Thank you!',
+      other: 'Your %{count} beds are ready. Thank you!',
     },
     onlyStayOvers: 'Every guest in your rooms is staying another night.',
   },

@@ -26,7 +26,7 @@ export const reports = {
   request: {
     open: 'Ask for an extra room',
     title: 'Extra room',
-    subtitle: 'Your manager picks the room and it appears in your list.',
+    subtitle: 'Your manager picks the room.',
     message: 'Message (optional)',
     messagePlaceholder: 'For example: I have time for one more',
     submit: 'Send request',

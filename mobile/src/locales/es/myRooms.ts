@@ -2,6 +2,7 @@ import type { Messages } from '../types';
 
 export const myRooms: Messages['myRooms'] = {
   title: 'Mis habitaciones',
+  stale: '%{date} · sin actualizar',
   bedsToGo: { one: 'cama por hacer', other: 'camas por hacer' },
   roomDone: 'Habitación lista',
   doneAt: 'Lista · %{time}',
@@ -10,7 +11,7 @@ export const myRooms: Messages['myRooms'] = {
   stayOver: '%{name}: el huésped se queda otra noche, no hay nada que limpiar.',
   doFirst: {
     title: 'Haz primero',
-    reason: 'Llegan temprano',
+    reason: 'Llegan antes',
   },
   undo: {
     action: 'Deshacer',

@@ -26,9 +26,9 @@ export const reports: Messages['reports'] = {
     saved: '%{room}: %{minutes} min anotados',
   },
   request: {
-    open: 'Pedir una habitación extra',
+    open: 'Pedir otra habitación',
     title: 'Habitación extra',
-    subtitle: 'El responsable elige la habitación y aparece en tu lista.',
+    subtitle: 'El responsable elige la habitación.',
     message: 'Mensaje (opcional)',
     messagePlaceholder: 'Por ejemplo: tengo tiempo para otra',
     submit: 'Enviar solicitud',

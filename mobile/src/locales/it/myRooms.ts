@@ -2,6 +2,7 @@ import type { Messages } from '../types';
 
 export const myRooms: Messages['myRooms'] = {
   title: 'Le mie camere',
+  stale: '%{date} · non aggiornata',
   bedsToGo: { one: 'letto da fare', other: 'letti da fare' },
   roomDone: 'Camera finita',
   doneAt: 'Finita alle %{time}',
@@ -10,7 +11,7 @@ export const myRooms: Messages['myRooms'] = {
   stayOver: "%{name}: l'ospite si ferma un'altra notte, non c'è niente da pulire.",
   doFirst: {
     title: 'Da fare prima',
-    reason: 'Ospiti in anticipo',
+    reason: 'In anticipo',
   },
   undo: {
     action: 'Annulla',
@@ -26,7 +27,7 @@ export const myRooms: Messages['myRooms'] = {
     title: 'Tutto fatto',
     message: {
       one: 'Il tuo letto di oggi è pronto. Grazie!',
-      other: 'Tutti i tuoi %{count} letti sono pronti. Grazie!',
+      other: 'I tuoi %{count} letti sono pronti. Grazie!',
     },
     onlyStayOvers: "Tutti gli ospiti delle tue camere si fermano un'altra notte.",
   },

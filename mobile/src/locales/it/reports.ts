@@ -26,9 +26,9 @@ export const reports: Messages['reports'] = {
     saved: '%{room}: segnati %{minutes} min',
   },
   request: {
-    open: 'Chiedi una camera in più',
+    open: 'Chiedi una camera',
     title: 'Camera in più',
-    subtitle: 'Il responsabile sceglie la camera e la trovi nella tua lista.',
+    subtitle: 'La camera la sceglie il responsabile.',
     message: 'Messaggio (facoltativo)',
     messagePlaceholder: "Per esempio: ho tempo per un'altra",
     submit: 'Invia la richiesta',

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Card, Chip, Icon } from '../../components/ui';
+import { AppText, Card, Chip } from '../../components/ui';
 import type { RoomView } from '../../domain/boardView';
 import { getPriorityRooms, isSingleRoom, type PriorityRoom } from '../../domain/cleaningOrder';
 import { isToDo } from '../../domain/progress';
@@ -31,7 +31,6 @@ export function DoFirstCard({ rooms, onSelect }: Props) {
   return (
     <Card testID="do-first">
       <View style={styles.header}>
-        <Icon name="flash" size={20} color="danger" />
         <AppText variant="heading" color="danger" role="heading">
           {t('myRooms.doFirst.title')}
         </AppText>
@@ -41,13 +40,15 @@ export function DoFirstCard({ rooms, onSelect }: Props) {
       </View>
       <View style={styles.chips}>
         {priorityRooms.map((entry) => (
-          <Chip
-            key={entry.room.id}
-            size="large"
-            icon={entry.beds.some(isToDo) ? 'arrow-down' : 'checkmark-circle'}
-            label={describePriorityRoom(t, entry)}
-            onPress={() => onSelect(entry.room.id)}
-          />
+          <View key={entry.room.id} style={styles.cell}>
+            {' '}
+            <Chip
+              size="large"
+              icon={entry.beds.some(isToDo) ? 'flash' : 'checkmark-circle'}
+              label={describePriorityRoom(t, entry)}
+              onPress={() => onSelect(entry.room.id)}
+            />
+          </View>
         ))}
       </View>
     </Card>
@@ -58,4 +59,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   reason: { flex: 1 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  cell: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -6,10 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { BoardNotice } from '../../components/board/BoardNotice';
 import { useUndoBarSpace } from '../../components/cleaning/UndoBar';
 import { NotificationPrompt } from '../../components/NotificationPrompt';
-import { EmptyState, PullToRefresh, SectionHeader } from '../../components/ui';
+import { PullToRefresh, SectionHeader } from '../../components/ui';
 import type { BoardView, RoomView } from '../../domain/boardView';
 import type { Report } from '../../domain/report';
-import { useTranslation } from '../../locales';
 import { refreshBoard } from '../../stores/boardStore';
 import { spacing } from '../../theme';
 import { DoFirstCard } from './DoFirstCard';
@@ -24,7 +23,6 @@ type Props = {
 };
 
 export function MyRoomList({ view: { date, rooms, progress }, isEarlierDay, onReport }: Props) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const paddingBottom = useUndoBarSpace();
   const listRef = useRef<FlashListRef<RoomView>>(null);
@@ -33,7 +31,6 @@ export function MyRoomList({ view: { date, rooms, progress }, isEarlierDay, onRe
     (roomId: string) => navigation.navigate('RoomDetail', { roomId }),
     [navigation],
   );
-  const requestRoom = () => onReport({ kind: 'request' });
 
   function scrollToRoom(roomId: string) {
     const index = rooms.findIndex((room) => room.id === roomId);
@@ -53,22 +50,18 @@ export function MyRoomList({ view: { date, rooms, progress }, isEarlierDay, onRe
       )}
       ListHeaderComponent={
         <View style={styles.header}>
-          <BoardNotice />
-          {rooms.length > 0 && !isEarlierDay && (
+          {isEarlierDay ? (
+            <BoardNotice />
+          ) : (
             <>
-              <ShiftSummary progress={progress} onRequestRoom={requestRoom} />
+              <ShiftSummary
+                progress={progress}
+                onRequestRoom={() => onReport({ kind: 'request' })}
+              />
               <DoFirstCard rooms={rooms} onSelect={scrollToRoom} />
             </>
           )}
         </View>
-      }
-      ListEmptyComponent={
-        <EmptyState
-          icon="cafe"
-          title={t('myRooms.empty.title')}
-          message={t('myRooms.empty.message')}
-          action={{ label: t('reports.request.open'), icon: 'add', onPress: requestRoom }}
-        />
       }
       ListFooterComponent={
         <View style={styles.item}>

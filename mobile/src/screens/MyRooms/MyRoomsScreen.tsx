@@ -11,17 +11,22 @@ import { useBoard } from '../../hooks/useBoard';
 import { useTranslation } from '../../locales';
 import { refreshBoard } from '../../stores/boardStore';
 import { MyRoomList } from './MyRoomList';
+import { NoAssignments } from './NoAssignments';
 
 export function MyRoomsScreen() {
-  const { t, formatDay } = useTranslation();
-  const { view, status, error, isEarlierDay } = useBoard();
+  const { t, formatDay, formatPattern } = useTranslation();
+  const { view, status, error, isStale, isEarlierDay } = useBoard();
   const [report, setReport] = useState<Report | null>(null);
+
+  // A notice above the list would shift the beds each time the connection drops.
+  const describeDate = (date: string) =>
+    isStale ? t('myRooms.stale', { date: formatPattern(date, 'd MMM') }) : formatDay(date);
 
   return (
     <Screen>
       <ScreenHeader
         title={t('myRooms.title')}
-        subtitle={view ? formatDay(view.date) : undefined}
+        subtitle={view ? describeDate(view.date) : undefined}
         actions={
           <>
             <InboxButton />
@@ -42,13 +47,11 @@ export function MyRoomsScreen() {
           <FailedState error={error} onRetry={refreshBoard} />
         </ScreenScroll>
       )}
-      {view && (
-        <MyRoomList
-          view={view}
-
-          isEarlierDay={isEarlierDay}
-          onReport={setReport}
-        />
+      {view?.rooms.length === 0 && (
+        <NoAssignments date={view.date} onRequestRoom={() => setReport({ kind: 'request' })} />
+      )}
+      {view && view.rooms.length > 0 && (
+        <MyRoomList view={view} isEarlierDay={isEarlierDay} onReport={setReport} />
       )}
       <UndoBar />
       {report && <ReportSheet report={report} onClose={() => setReport(null)} />}

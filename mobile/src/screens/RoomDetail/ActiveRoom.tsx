@@ -2,15 +2,12 @@ import { useState } from 'react';
 
 import { AssignSheet } from '../../components/board/AssignSheet';
 import { BedMenuSheet } from '../../components/board/BedMenuSheet';
-import { getNightsCaption } from '../../components/board/bedText';
 import { BoardNotice } from '../../components/board/BoardNotice';
-import { BedGrid } from '../../components/BedGrid';
-import { BedTile } from '../../components/BedTile';
 import { CleaningActions } from '../../components/cleaning/CleaningActions';
 import { CleaningBeds } from '../../components/cleaning/CleaningBeds';
+import { RoomCard } from '../../components/RoomCard';
 import { Button, ButtonRow } from '../../components/ui';
 import type { RoomView } from '../../domain/boardView';
-import { sortEarlyCheckinsFirst } from '../../domain/cleaningOrder';
 import type { Report } from '../../domain/report';
 import { useAccount } from '../../hooks/useAccount';
 import { useBoard } from '../../hooks/useBoard';
@@ -36,15 +33,17 @@ export function ActiveRoom({ room, onReport }: Props) {
 
 type BedsProps = Props & { isReadOnly: boolean };
 
+/** Never shortened, since "Room done" may mark only beds that the housekeeper can see. */
 function HousekeeperBeds({ room, isReadOnly, onReport }: BedsProps) {
+  const { t } = useTranslation();
   return (
-    <BedsCard
-      beds={sortEarlyCheckinsFirst(room.beds)}
-      renderBeds={(beds) => (
-        <CleaningBeds room={{ ...room, beds }} isReadOnly={isReadOnly} onReport={onReport} />
-      )}
+    <RoomCard
+      {...room.progress}
+      name={t('common.bedCount', { count: room.beds.length })}
       footer={!isReadOnly && <CleaningActions room={room} onReport={onReport} />}
-    />
+    >
+      <CleaningBeds room={room} isReadOnly={isReadOnly} onReport={onReport} />
+    </RoomCard>
   );
 }
 
@@ -73,23 +72,7 @@ function ManagerBeds({ room, isReadOnly, onReport }: BedsProps) {
     <>
       <BedsCard
         beds={room.beds}
-        renderBeds={(beds) => (
-          <BedGrid
-            beds={beds}
-            renderBed={(bed) => (
-              <BedTile
-                id={bed.id}
-                label={bed.label}
-                state={bed.state}
-                cleanStatus={bed.cleanStatus}
-                isPendingSync={bed.isPendingSync}
-                caption={getNightsCaption(t, bed)}
-                onPress={isReadOnly ? undefined : setMenuBedId}
-                onLongPress={setMenuBedId}
-              />
-            )}
-          />
-        )}
+        onPressBed={isReadOnly ? undefined : setMenuBedId}
         footer={!isReadOnly && actions}
       />
       {menuBedId && <BedMenuSheet bedId={menuBedId} onClose={() => setMenuBedId(null)} />}

@@ -1,6 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
 import type { Bed } from '../../api/types';
+import { BedGrid } from '../../components/BedGrid';
+import { BedTile } from '../../components/BedTile';
+import { getNightsCaption } from '../../components/board/bedText';
 import { RoomCard } from '../../components/RoomCard';
 import { Button } from '../../components/ui';
 import { getProgress } from '../../domain/progress';
@@ -8,10 +11,15 @@ import { useTranslation } from '../../locales';
 
 const PREVIEW_BED_COUNT = 12;
 
-type Props<T> = { beds: T[]; renderBeds: (visibleBeds: T[]) => ReactNode; footer?: ReactNode };
+type Props = {
+  beds: (Bed & { isPendingSync?: boolean })[];
+  /** Without it, the beds are read-only. */
+  onPressBed?: (bedId: string) => void;
+  footer?: ReactNode;
+};
 
 /** A room's progress and beds. A large dorm starts shortened, so that its notes stay in reach. */
-export function BedsCard<T extends Bed>({ beds, renderBeds, footer }: Props<T>) {
+export function BedsCard({ beds, onPressBed, footer }: Props) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const isShortened = !isExpanded && beds.length > PREVIEW_BED_COUNT;
@@ -22,7 +30,21 @@ export function BedsCard<T extends Bed>({ beds, renderBeds, footer }: Props<T>) 
       name={t('common.bedCount', { count: beds.length })}
       footer={footer}
     >
-      {renderBeds(isShortened ? beds.slice(0, PREVIEW_BED_COUNT) : beds)}
+      <BedGrid
+        beds={isShortened ? beds.slice(0, PREVIEW_BED_COUNT) : beds}
+        renderBed={(bed) => (
+          <BedTile
+            id={bed.id}
+            label={bed.label}
+            state={bed.state}
+            cleanStatus={bed.cleanStatus}
+            isPendingSync={bed.isPendingSync}
+            caption={getNightsCaption(t, bed)}
+            onPress={onPressBed}
+            onLongPress={onPressBed}
+          />
+        )}
+      />
       {isShortened && (
         <Button
           variant="plain"

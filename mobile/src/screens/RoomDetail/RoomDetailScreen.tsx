@@ -9,6 +9,7 @@ import { RoomCardSkeleton } from '../../components/RoomCardSkeleton';
 import {
   EmptyState,
   FailedState,
+  Notice,
   PullToRefresh,
   Screen,
   ScreenHeader,
@@ -21,7 +22,7 @@ import { useTranslation } from '../../locales';
 import type { RootScreenProps } from '../../navigation/types';
 import { refreshBoard } from '../../stores/boardStore';
 import { ActiveRoom } from './ActiveRoom';
-import { ReadOnlyRoom } from './ReadOnlyRoom';
+import { BedsCard } from './BedsCard';
 import { RoomReports } from './RoomReports';
 
 /** The beds come from the board, so they work offline. Notes and extra time come from the API. */
@@ -67,7 +68,10 @@ export function RoomDetailScreen({ navigation, route }: RootScreenProps<'RoomDet
     if (detail) {
       return (
         <>
-          <ReadOnlyRoom detail={detail} />
+          {detail.isArchived && (
+            <Notice tone="warning" icon="archive-outline" message={t('roomDetail.archived')} />
+          )}
+          <BedsCard beds={detail.beds} />
           {reports}
         </>
       );

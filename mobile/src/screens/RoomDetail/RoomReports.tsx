@@ -90,13 +90,13 @@ export function RoomReports({ roomId, query: { data: detail, error, refetch } }:
 
 function NoteRow({ note, time }: { note: NoteEntry; time: string }) {
   const { t } = useTranslation();
-  const { preset = null, text = null, bedLabel, maintenance } = note;
+  const { bedLabel, maintenance } = note;
 
   return (
     <ReportRow
       icon={maintenance ? 'construct-outline' : 'create-outline'}
       tone={maintenance ? 'warning' : 'primary'}
-      title={describeNote(t, { preset, text })}
+      title={describeNote(t, note)}
       details={[
         bedLabel && t('roomDetail.notes.bed', { label: bedLabel }),
         note.author.displayName,
@@ -117,7 +117,7 @@ function ExtraTimeRow({ entry, time }: { entry: ExtraTimeEntry; time: string }) 
   return (
     <ReportRow
       icon="timer-outline"
-      title={entry.reason ? `${duration}: ${entry.reason}` : duration}
+      title={[duration, entry.reason].filter(Boolean).join(' – ')}
       details={[entry.author.displayName, time]}
       write={entry.write}
     />
