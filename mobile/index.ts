@@ -7,4 +7,8 @@ import { definePushTask } from './src/sync/pushTask';
 
 definePushTask(nativeServices);
 
+if (!nativeServices.apiUrl) {
+  throw new Error('EXPO_PUBLIC_API_URL must be set to the address of the API at build time.');
+}
+
 registerRootComponent(() => createElement(App, { services: nativeServices }));

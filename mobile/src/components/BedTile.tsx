@@ -2,6 +2,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useTranslation } from '../locales';
 import { createStyles, radius, sizes, spacing, tones } from '../theme';
 import { getBedAccessibilityLabel, getBedAppearance, type BedStatus } from './bedAppearance';
@@ -33,13 +34,14 @@ export const BedTile = memo(function BedTile({
 }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { shape, tone, icon, caption } = getBedAppearance(t, bed);
   const color = tones[tone].foreground;
   const iconElement = icon && <Icon name={icon} size={14} color={color} />;
 
   const tileProps = {
     'aria-label': getBedAccessibilityLabel(t, bed),
-    style: isCompact ? styles.compactTile : styles.tile,
+    style: isCompact ? [styles.compactTile, isLargeText && styles.wideTile] : styles.tile,
     testID,
   };
   const content = (
@@ -141,6 +143,7 @@ const useStyles = createStyles((colors) => ({
     paddingLeft: BED_HEAD_LENGTH + spacing.lg,
     paddingRight: spacing.xxs,
   },
+  wideTile: { width: '100%' },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: 3, maxWidth: '100%' },
   text: { flexShrink: 1 },
   ring: {

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useTranslation } from '../locales';
 import { sizes, spacing } from '../theme';
 import { AppText, Card, CheckMark, Icon, ProgressBar } from './ui';
@@ -40,6 +41,7 @@ export function RoomCard({
   ...headerProps
 }: Props) {
   const { cleanCount, totalCount } = headerProps;
+  const isLargeText = useIsLargeText();
   const isDone = totalCount > 0 && cleanCount >= totalCount;
   const hasBody = layout === 'full' || Boolean(marker) || Boolean(footer);
 
@@ -50,7 +52,7 @@ export function RoomCard({
       testID={testID}
     >
       <View>
-        <View style={styles.headerRow}>
+        <View style={!isLargeText && styles.headerRow}>
           <RoomHeader {...headerProps} layout={layout} isDone={isDone} />
           {layout === 'compact' && <View style={styles.compactBed}>{children}</View>}
         </View>
@@ -143,7 +145,8 @@ const styles = StyleSheet.create({
   cardWithBody: { paddingBottom: spacing.md },
   headerRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   header: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

@@ -1,14 +1,13 @@
 import { Children, type PropsWithChildren } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme';
-
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
 
 /** Places buttons side by side at equal width, and stacks them when the text is large. */
 export function ButtonRow({ children }: PropsWithChildren) {
-  const { fontScale } = useWindowDimensions();
-  if (fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE) return <View style={styles.stack}>{children}</View>;
+  const isLargeText = useIsLargeText();
+  if (isLargeText) return <View style={styles.stack}>{children}</View>;
 
   return (
     <View style={styles.row}>

@@ -16,7 +16,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useTranslation } from '../../locales';
-import { createStyles, radius, sizes, spacing, springs } from '../../theme';
+import { createStyles, radius, sheetTiming, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
@@ -95,7 +95,7 @@ export function Sheet({
       enableDynamicSizing={!isFullHeight}
       enablePanDownToClose={!isDirty}
       keyboardBlurBehavior="restore"
-      animationConfigs={springs.standard}
+      animationConfigs={sheetTiming}
       backdropComponent={renderBackdrop}
       handleComponent={null}
       backgroundStyle={styles.background}

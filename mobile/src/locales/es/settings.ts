@@ -24,7 +24,7 @@ export const settings: Messages['settings'] = {
   timeZone: {
     title: 'Zona horaria',
     hint: 'Las camas se reinician a medianoche en esta zona. El cambio se aplica desde el próximo reinicio.',
-    submit: 'Usar la hora de %{city}',
+    submit: 'Usar %{city}',
     search: 'Busca una ciudad',
     noMatch: 'No se encontró la ciudad',
     noMatchHint: 'Prueba con la gran ciudad más cercana, con su nombre en inglés.',

@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { useDeviceStore } from '../../stores/deviceStore';
-import { useSessionStore } from '../../stores/sessionStore';
-import { buildSession } from '../../testing/builders';
+import { signOut, useSessionStore } from '../../stores/sessionStore';
+import { writeBeds } from '../../stores/writeActions';
+import { buildAccount, buildBoard, buildSession } from '../../testing/builders';
 import { fillFields, pressControl } from '../../testing/interactions';
 import { renderWithProviders } from '../../testing/renderWithProviders';
 import { seedStores } from '../../testing/stores';
@@ -67,6 +68,17 @@ describe('a recent login', () => {
     fillFields({ Password: 'not-marias' });
     await pressControl('Maria Kovač, maria.k', 'radio');
     expect(screen.getByLabelText('Password')).toHaveDisplayValue('');
+  });
+
+  test('shows how many changes wait for that person', async () => {
+    seedStores({ account: buildAccount({ role: 'housekeeper' }), board: buildBoard() });
+    useDeviceStore.setState({ recentLogins: [RECENT_LOGIN] });
+    writeBeds(['bed-1', 'bed-2'], { cleanStatus: 'clean' });
+    await signOut();
+
+    renderWithProviders(<HousekeeperSignInScreen />);
+
+    expect(await screen.findByText('2 changes waiting')).toBeOnTheScreen();
   });
 
   test('can be removed', async () => {
