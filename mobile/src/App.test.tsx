@@ -1,14 +1,15 @@
 import { render, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from './App';
+import { navigationRef } from './navigation/navigationRef';
 import * as welcomeRoom from './screens/Auth/WelcomeRoom';
 import { getServices } from './services/registry';
 import { buildAccount, buildBoard } from './testing/builders';
-import { navigationRef } from './navigation/navigationRef';
 import { pressControl } from './testing/interactions';
 import { seedStores } from './testing/stores';
 
 jest.mock('./sync/startSync');
+jest.useFakeTimers();
 
 function renderApp(seed: Parameters<typeof seedStores>[0]) {
   seedStores(seed);

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useTranslation } from '../locales';
-import { sizes, spacing } from '../theme';
+import { sizes, spacing, TOUCH_SLOP } from '../theme';
 import { AppText, Card, CheckMark, Icon, ProgressBar } from './ui';
 
 type Props = PropsWithChildren<{
@@ -96,6 +96,7 @@ function RoomHeader({
       role={onPress ? pressableRole : 'heading'}
       aria-label={[name, progressText, trailingLabel].filter(Boolean).join(', ')}
       aria-checked={isSelected}
+      hitSlop={TOUCH_SLOP}
       onPress={onPress && (() => onPress())}
       onLongPress={onLongPress}
       style={({ pressed }) => [styles.header, pressed && onPress && styles.pressed]}

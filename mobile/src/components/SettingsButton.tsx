@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useAccount } from '../hooks/useAccount';
 import { useTranslation } from '../locales';
+import { TOUCH_SLOP } from '../theme';
 import { Avatar, PressableScale } from './ui';
 
 /** The user's avatar in a screen header. It opens Settings. */
@@ -13,6 +14,7 @@ export function SettingsButton() {
   return (
     <PressableScale
       aria-label={t('common.settings')}
+      hitSlop={TOUCH_SLOP}
       onPress={() => navigation.navigate('Settings')}
     >
       <Avatar name={user.displayName} size="header" backgroundColor="surface" />

@@ -14,4 +14,7 @@ export const sizes = {
   maxContentWidth: 560,
 } as const;
 
+/** Extends a 44-point control to the 52 points that a gloved finger needs. */
+export const TOUCH_SLOP = (sizes.control - sizes.touchTarget) / 2;
+
 export const floatingShadow = '0 6px 20px rgba(10, 21, 29, 0.18)';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radius, sizes, useColors, type ColorName } from '../../theme';
+import { radius, sizes, TOUCH_SLOP, useColors, type ColorName } from '../../theme';
 import { Badge } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
@@ -42,6 +42,7 @@ export function IconButton({
     <PressableScale
       aria-label={label}
       disabled={disabled}
+      hitSlop={size === 'regular' ? TOUCH_SLOP : 0}
       onPress={() => onPress()}
       style={[styles.button, styles[size], { backgroundColor }, disabled && styles.disabled]}
       testID={testID}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useFloatingBarOffset } from '../../hooks/useBottomSpace';
 import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { useTranslation } from '../../locales';
-import { createStyles, radius, sizes, spacing } from '../../theme';
+import { createStyles, radius, sizes, spacing, TOUCH_SLOP } from '../../theme';
 import { AppText } from './AppText';
 import { PressableScale } from './PressableScale';
 import { IsInSheetContext } from './SheetContext';
@@ -55,7 +55,12 @@ export function SheetLayout({ title, subtitle, closeLabel, footer, onClose, chil
               <Title numberOfLines={3} style={styles.title}>
                 {title}
               </Title>
-              <PressableScale aria-label={closeText} onPress={() => onClose()} style={styles.close}>
+              <PressableScale
+                aria-label={closeText}
+                hitSlop={TOUCH_SLOP}
+                onPress={() => onClose()}
+                style={styles.close}
+              >
                 <AppText color="textSecondary" maxFontSizeMultiplier={1.4}>
                   {closeText}
                 </AppText>
