@@ -13,6 +13,9 @@ import { haveEqualProps } from './haveEqualProps';
 import { hasActivity, RoomActivityTags } from './RoomActivityTags';
 import { describeAssignees, RoomAssignees } from './RoomAssignees';
 
+/** A longer room name takes the whole header, and the assignees go on a line below it. */
+const MAX_SHORT_NAME_LENGTH = 14;
+
 type Props = {
   room: RoomView;
   /** The beds to show, which a filter may have reduced. */
@@ -52,6 +55,9 @@ export const BoardRoomCard = memo(function BoardRoomCard({
   const isCompact = room.beds.length === 1;
   const isShared = getHolders(room.beds).length > 1 || room.beds.some((bed) => !bed.assignee);
   const assigneeText = describeAssignees(t, room);
+  const assignees = assigneeText !== '' && <RoomAssignees room={room} />;
+  const hasAssigneeLine = assignees && !isCompact && room.name.length > MAX_SHORT_NAME_LENGTH;
+  const tags = hasActivity(room) && <RoomActivityTags room={room} />;
 
   const renderBed = (bed: BedView) => (
     <BedTile
@@ -77,9 +83,16 @@ export const BoardRoomCard = memo(function BoardRoomCard({
       name={room.name}
       {...room.progress}
       layout={isCompact ? 'compact' : 'full'}
-      trailing={assigneeText !== '' && <RoomAssignees room={room} />}
+      trailing={!hasAssigneeLine && assignees}
       trailingLabel={assigneeText}
-      marker={hasActivity(room) && <RoomActivityTags room={room} />}
+      marker={
+        (hasAssigneeLine || tags) && (
+          <>
+            {hasAssigneeLine && assignees}
+            {tags}
+          </>
+        )
+      }
       isSelected={selectedIds && beds.length > 0 && selectedIds.length === beds.length}
       onPress={() => onPressRoom(bedIds, room.id)}
       onLongPress={onLongPressRoom && (() => onLongPressRoom(bedIds))}

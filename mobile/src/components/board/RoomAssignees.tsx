@@ -50,6 +50,6 @@ export function RoomAssignees({ room }: { room: RoomView }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 2, maxWidth: '100%' },
-  text: { flexShrink: 1, paddingHorizontal: spacing.xxs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs, maxWidth: '100%' },
+  text: { flexShrink: 1 },
 });

@@ -2,12 +2,20 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Person } from '../../api/types';
 import { FACT_SEPARATOR } from '../../components/board/bedText';
-import { Avatar, Card, Chip, ChoiceRow, Skeleton, SkeletonBlock } from '../../components/ui';
-import type { BedGroup } from '../../domain/bedGroups';
+import {
+  AppText,
+  Avatar,
+  Card,
+  Chip,
+  ChoiceRow,
+  Skeleton,
+  SkeletonBlock,
+} from '../../components/ui';
+import { getBeds, type BedGroup } from '../../domain/bedGroups';
 import type { PersonShare } from '../../domain/split';
 import { useTranslation } from '../../locales';
 import { radius, sizes, spacing } from '../../theme';
-import { describeShare } from './shareText';
+import { getShareTexts } from './shareText';
 
 type Props = {
   person: Person;
@@ -21,14 +29,15 @@ type Props = {
 /** One housekeeper: whether they are on shift, and the rooms that the split gives them. */
 export function ShareCard({ person, share, isLoading, onToggle, onPressRoom }: Props) {
   const { t } = useTranslation();
-  const shareText = share && (isLoading ? undefined : describeShare(t, share));
+  const heldCount = share ? getBeds(share.allGroups).length - getBeds(share.newGroups).length : 0;
 
   return (
     <Card style={styles.card} testID={`share-${person.displayName}`}>
       <ChoiceRow
         role="checkbox"
         title={person.displayName}
-        subtitle={share ? shareText : t('assign.split.offShift')}
+        subtitle={share ? undefined : t('assign.split.offShift')}
+        {...(share && !isLoading && getShareTexts(t, share))}
         titleColor={share ? 'text' : 'textSecondary'}
         leading={
           <Avatar
@@ -47,7 +56,7 @@ export function ShareCard({ person, share, isLoading, onToggle, onPressRoom }: P
           </View>
         </Skeleton>
       )}
-      {share && share.newGroups.length > 0 && (
+      {share && !isLoading && share.allGroups.length > 0 && (
         <View style={styles.rooms}>
           {share.newGroups.map((group) => (
             <Chip
@@ -60,6 +69,11 @@ export function ShareCard({ person, share, isLoading, onToggle, onPressRoom }: P
               onPress={() => onPressRoom(group)}
             />
           ))}
+          {heldCount > 0 && (
+            <AppText variant="secondary" color="textSecondary">
+              {t('assign.split.held', { count: heldCount })}
+            </AppText>
+          )}
         </View>
       )}
     </Card>
@@ -68,5 +82,11 @@ export function ShareCard({ person, share, isLoading, onToggle, onPressRoom }: P
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: spacing.xxs },
-  rooms: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingBottom: spacing.sm },
+  rooms: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
 });

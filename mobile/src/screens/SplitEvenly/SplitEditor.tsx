@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
 import { NoTeamState } from '../../components/board/NoTeamState';
@@ -79,6 +79,11 @@ export function SplitEditor({ view, shift }: { view: BoardView; shift: Shift }) 
   const error = proposal.error ?? saving.error;
   return (
     <>
+      {error && (
+        <View style={styles.error}>
+          <ErrorNotice message={translateError(t, error)} />
+        </View>
+      )}
       <ScreenScroll contentContainerStyle={styles.list}>
         {housekeepers.map((person) => (
           <ShareCard
@@ -91,10 +96,7 @@ export function SplitEditor({ view, shift }: { view: BoardView; shift: Shift }) 
           />
         ))}
       </ScreenScroll>
-      <ScreenFooter>
-        <ErrorNotice message={error && translateError(t, error)} />
-        {renderButton()}
-      </ScreenFooter>
+      <ScreenFooter>{renderButton()}</ScreenFooter>
       {move && (
         <MoveRoomSheet
           {...move}
@@ -108,5 +110,6 @@ export function SplitEditor({ view, shift }: { view: BoardView; shift: Shift }) 
 }
 
 const styles = StyleSheet.create({
+  error: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
   list: { paddingBottom: spacing.xs },
 });

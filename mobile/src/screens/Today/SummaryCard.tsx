@@ -27,7 +27,14 @@ function getSummaryLine(t: Translate, view: BoardView): string {
   );
 }
 
-export function SummaryCard({ view, isReadOnly }: { view: BoardView; isReadOnly: boolean }) {
+type Props = {
+  view: BoardView;
+  isReadOnly: boolean;
+  /** The buttons are then disabled, not removed, so that the beds below do not move. */
+  isSelecting: boolean;
+};
+
+export function SummaryCard({ view, isReadOnly, isSelecting }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { cleanCount, totalCount } = view.progress;
@@ -61,9 +68,14 @@ export function SummaryCard({ view, isReadOnly }: { view: BoardView; isReadOnly:
           <Button
             variant="soft"
             label={t('today.checkOuts.title')}
+            disabled={isSelecting}
             onPress={() => navigation.navigate('SetCheckOuts')}
           />
-          <Button label={t('assign.title')} onPress={() => navigation.navigate('Assign')} />
+          <Button
+            label={t('assign.title')}
+            disabled={isSelecting}
+            onPress={() => navigation.navigate('Assign')}
+          />
         </ButtonRow>
       )}
     </Card>

@@ -146,7 +146,9 @@ export function TodayBoard({ view }: { view: BoardView }) {
         header={
           <View style={styles.listHeader}>
             <BoardNotice />
-            {!isSearching && <SummaryCard view={view} isReadOnly={isEarlierDay} />}
+            {!isSearching && (
+              <SummaryCard view={view} isReadOnly={isEarlierDay} isSelecting={isSelecting} />
+            )}
             <FilterChips
               view={view}
               filter={criteria.filter}

@@ -8,15 +8,17 @@ import { useTranslation } from '../../locales';
 
 /** A longer hostel name would push the date out of the subtitle's two lines. */
 const MAX_HOSTEL_NAME_LENGTH = 20;
+/** "Sun 10 Jan", with non-breaking spaces. */
+const DATE_PATTERN = 'EEE\u00a0d\u00a0MMM';
 
 /** `children` are the round buttons before the avatar. */
 export function TodayHeader({ children }: PropsWithChildren) {
-  const { t, formatDay } = useTranslation();
+  const { t, formatPattern } = useTranslation();
   const { hostel } = useAccount();
   const { view } = useBoard();
   const subtitleParts = [
     hostel.name.length <= MAX_HOSTEL_NAME_LENGTH && hostel.name,
-    view && formatDay(view.date),
+    view && formatPattern(view.date, DATE_PATTERN),
   ];
 
   return (
