@@ -95,6 +95,12 @@ def test_image_over_50_megapixels_is_refused_from_its_header(manager, side):
     assert response.json["details"] == {"limitName": "imagePixels", "maximum": limits.IMAGE_PIXELS}
 
 
+def test_image_too_narrow_to_scale_is_refused(manager):
+    content = encode_image(Image.new("L", (1, 5000)), "PNG")
+
+    assert get_error(request_upload(manager, content)) == (422, "invalid_image")
+
+
 def test_file_over_15_megabytes_is_refused(manager):
     response = request_upload(manager, bytes(limits.IMAGE_BYTES + 1))
 

@@ -19,7 +19,7 @@ def reencode_image(stream: IO[bytes]) -> bytes:
     """Return an upright JPEG without metadata, at most `IMAGE_SIDE_PIXELS` on each side."""
     try:
         with Image.open(stream, formats=ACCEPTED_FORMATS) as image:
-            check_limit(image.width * image.height, limits.IMAGE_PIXELS, "imagePixels")
+            _check_size(*image.size)
             image.thumbnail((limits.IMAGE_SIDE_PIXELS, limits.IMAGE_SIDE_PIXELS))
             upright_image = ImageOps.exif_transpose(image).convert("RGBA")
     # Pillow's decoders report a damaged file with any of these.
@@ -34,3 +34,14 @@ def reencode_image(stream: IO[bytes]) -> bytes:
     output = BytesIO()
     canvas.save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()
+
+
+def _check_size(width: int, height: int) -> None:
+    """The size comes from the header, so a refused image is never decoded."""
+    check_limit(width * height, limits.IMAGE_PIXELS, "imagePixels")
+    if max(width, height) > min(width, height) * limits.IMAGE_SIDE_PIXELS:
+        raise ApiError(
+            422,
+            ErrorCode.INVALID_IMAGE,
+            f"An image of {width} by {height} pixels would scale to less than one pixel.",
+        )
