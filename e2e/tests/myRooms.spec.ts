@@ -65,3 +65,11 @@ test('finishing a room moves nothing on the screen', async ({ sample, openPhone 
   await expect(maria.getText('Dorm 1 done')).toBeVisible();
   expect(await nextRoom.boundingBox()).toEqual(expectedBox);
 });
+
+test('"Do first" scrolls to the room of an early check-in', async ({ sample, openPhone }) => {
+  const maria = await openPhone(sample.maria);
+
+  await maria.tapButton('Dorm 4 · A2');
+
+  await expect(maria.getButton('A2, early check-in, not cleaned')).toBeInViewport({ ratio: 1 });
+});
