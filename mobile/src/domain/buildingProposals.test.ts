@@ -44,6 +44,14 @@ test('a later dorm has the beds of the previous one', () => {
   expect(proposal).toEqual({ name: 'Dorm 2', type: 'dorm', bedLabels: ['A1', 'A2', 'B1', 'B2'] });
 });
 
+test('the newest room is the template, whatever its position in the list', () => {
+  const rooms = buildRoomViews([
+    buildRoom({ name: 'Attic 1', sortIndex: 1 }),
+    buildRoom({ id: 'room-2', name: 'Terrace 1', sortIndex: 0 }),
+  ]);
+  expect(proposeRoom(t, 'dorm', lowerFloor, rooms).name).toBe('Attic 2');
+});
+
 test('a room number continues on its own floor', () => {
   const rooms = buildRoomViews([
     buildRoom({ name: '104' }),

@@ -28,6 +28,10 @@ export function proposeFloorName(t: Translate, floorNames: readonly string[]): s
   );
 }
 
+export function findNewestRoom(rooms: readonly RoomView[]): RoomView | undefined {
+  return [...rooms].sort((first, second) => first.sortIndex - second.sortIndex).at(-1);
+}
+
 /** Turns "Room 104" into "Room 201" for a room that is `levelOffset` = 1 floor higher. */
 function renumberForFloor(name: string, levelOffset: number): string {
   if (levelOffset <= 0) return name;
@@ -52,7 +56,7 @@ export function proposeSimilarRoom(
   };
 }
 
-/** Returns a room like the last one of `type`, preferably from the same floor. */
+/** Returns a room like the newest one of `type`, preferably from the same floor. */
 export function proposeRoom(
   t: Translate,
   type: RoomType,
@@ -60,7 +64,8 @@ export function proposeRoom(
   rooms: readonly RoomView[],
 ): RoomProposal {
   const roomsOfType = rooms.filter((room) => room.type === type);
-  const template = roomsOfType.findLast((room) => room.floorId === floor.id) ?? roomsOfType.at(-1);
+  const roomsOnFloor = roomsOfType.filter((room) => room.floorId === floor.id);
+  const template = findNewestRoom(roomsOnFloor) ?? findNewestRoom(roomsOfType);
   if (template) return proposeSimilarRoom(template, floor, rooms);
 
   const roomNames = rooms.map((room) => room.name);

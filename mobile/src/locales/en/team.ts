@@ -4,7 +4,7 @@ export const team = {
   managerCount: { one: '%{count} manager', other: '%{count} managers' },
   groups: { housekeepers: 'Housekeepers', managers: 'Managers', deactivated: 'Deactivated' },
   status: {
-    you: 'You',
+    you: '%{name} (you)',
     pending: 'Pending',
     pendingHint: 'Pending: still has a temporary password.',
   },
@@ -30,7 +30,7 @@ export const team = {
   },
   handover: {
     title: 'Login for %{name}',
-    hint: "Pass these on now. The password isn't shown again.",
+    hint: 'The password is shown only this once.',
     addAnother: 'Add another person',
     greeting: 'Hi %{name}, here is your Topsheet login for %{hostel}.',
     instructions: 'Open the app and choose “%{choice}”.',

@@ -10,7 +10,7 @@ export const team: Messages['team'] = {
     deactivated: 'Accesos desactivados',
   },
   status: {
-    you: 'Tú',
+    you: '%{name} (tú)',
     pending: 'Pendiente',
     pendingHint: 'Pendiente: aún tiene una contraseña temporal.',
   },
@@ -36,7 +36,7 @@ export const team: Messages['team'] = {
   },
   handover: {
     title: 'Acceso de %{name}',
-    hint: 'Pásale estos datos ahora: la contraseña no se vuelve a mostrar.',
+    hint: 'La contraseña solo se muestra esta vez.',
     addAnother: 'Añadir otra persona',
     greeting: 'Hola, %{name}. Este es tu acceso de Topsheet para %{hostel}.',
     instructions: 'Abre la app y elige «%{choice}».',

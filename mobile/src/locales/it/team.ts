@@ -10,7 +10,7 @@ export const team: Messages['team'] = {
     deactivated: 'Accessi disattivati',
   },
   status: {
-    you: 'Tu',
+    you: '%{name} (tu)',
     pending: 'In attesa',
     pendingHint: 'In attesa: ha ancora una password temporanea.',
   },
@@ -36,7 +36,7 @@ export const team: Messages['team'] = {
   },
   handover: {
     title: 'Accesso di %{name}',
-    hint: 'Comunica subito questi dati: la password non sarà più visibile.',
+    hint: 'La password è visibile solo adesso.',
     addAnother: "Aggiungi un'altra persona",
     greeting: 'Ciao %{name}, ecco il tuo accesso Topsheet per %{hostel}.',
     instructions: "Apri l'app e scegli “%{choice}”.",

@@ -1,10 +1,16 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { BED_HEAD_LENGTH, BedLinen } from '../../components/BedLinen';
 import { AppText, PressableScale } from '../../components/ui';
 import { useTranslation } from '../../locales';
-import { createStyles, sizes, spacing, textVariants } from '../../theme';
+import { createStyles, sizes, spacing, textVariants, type Tone } from '../../theme';
+
+/** Memoized, so that typing in one label does not redraw every bed of a large dorm. */
+const Linen = memo(function Linen({ tone }: { tone: Tone }) {
+  return <BedLinen shape="unmade" tone={tone} isHorizontal={false} />;
+});
 
 /** A bed that shows its label without today's state. */
 export function BedLabelButton({ label, onPress }: { label: string; onPress: () => void }) {
@@ -16,7 +22,7 @@ export function BedLabelButton({ label, onPress }: { label: string; onPress: () 
       onPress={() => onPress()}
       style={styles.tile}
     >
-      <BedLinen shape="unmade" tone="primary" isHorizontal={false} />
+      <Linen tone="primary" />
       <AppText variant="bedLabel" align="center">
         {label}
       </AppText>
@@ -36,7 +42,7 @@ export function BedLabelInput({ label, accessibilityLabel, hasError, onChangeTex
   const styles = useStyles();
   return (
     <View style={styles.tile}>
-      <BedLinen shape="unmade" tone={hasError ? 'danger' : 'primary'} isHorizontal={false} />
+      <Linen tone={hasError ? 'danger' : 'primary'} />
       <BottomSheetTextInput
         aria-label={accessibilityLabel}
         value={label}

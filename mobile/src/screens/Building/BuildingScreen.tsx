@@ -4,14 +4,7 @@ import { useState } from 'react';
 import { createFloor } from '../../api/building';
 import { describeBuilding } from '../../components/describeBuilding';
 import { NameSheet } from '../../components/NameSheet';
-import {
-  FailedState,
-  IconButton,
-  ListSkeleton,
-  Screen,
-  ScreenHeader,
-  ScreenScroll,
-} from '../../components/ui';
+import { FailedState, IconButton, Screen, ScreenHeader, ScreenScroll } from '../../components/ui';
 import type { BoardView } from '../../domain/boardView';
 import { proposeFloorName } from '../../domain/buildingProposals';
 import { useAccount } from '../../hooks/useAccount';
@@ -20,6 +13,7 @@ import { useTranslation } from '../../locales';
 import { refreshBoard } from '../../stores/boardStore';
 import { BuildingList } from './BuildingList';
 import type { BuildingSheet } from './buildingSheet';
+import { BuildingSkeleton } from './BuildingSkeleton';
 import { EditFloorSheet } from './EditFloorSheet';
 import { NewRoomSheet } from './NewRoomSheet';
 import { ReorderFloorsSheet } from './ReorderFloorsSheet';
@@ -56,7 +50,7 @@ export function BuildingScreen() {
           {status === 'failed' ? (
             <FailedState error={error} onRetry={refreshBoard} />
           ) : (
-            <ListSkeleton />
+            <BuildingSkeleton />
           )}
         </ScreenScroll>
       )}

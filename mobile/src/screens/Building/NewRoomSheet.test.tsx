@@ -122,6 +122,6 @@ test('offline, the form keeps its input and says why it was not saved', async ()
 test('closing an edited form asks first', async () => {
   await openNewRoomSheet();
   fillFields({ 'Label of bed 1': 'Window' });
-  await pressControl('Close');
+  await pressControl('Cancel');
   expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
 });

@@ -1,20 +1,24 @@
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, ButtonRow, FormError, FormTextField, Sheet } from '../../components/ui';
+import { Button, FormError, FormTextField, Sheet } from '../../components/ui';
 import { useTranslation } from '../../locales';
+import { spacing } from '../../theme';
 import { BedsField } from './BedsField';
 import { RoomTypeControl } from './RoomTypeControl';
 import { useNewRoomForm, type NewRoomOptions } from './useNewRoomForm';
 
 export function NewRoomSheet(options: NewRoomOptions) {
   const { t } = useTranslation();
-  const { form, isDirty, changeType, saveAndClose, saveAndProposeNext } = useNewRoomForm(options);
+  const { form, isDirty, hasAddedRoom, changeType, saveAndClose, saveAndProposeNext } =
+    useNewRoomForm(options);
   const { errors, isSubmitting } = form.formState;
   const [lastSave, setLastSave] = useState<'close' | 'next' | null>(null);
 
   function getSaveProps(kind: 'close' | 'next', save: () => Promise<void>) {
     return {
+      style: styles.button,
       isLoading: isSubmitting && lastSave === kind,
       disabled: isSubmitting && lastSave !== kind,
       onPress: () => {
@@ -28,20 +32,20 @@ export function NewRoomSheet(options: NewRoomOptions) {
     <Sheet
       title={t('building.room.addTitle')}
       subtitle={options.floor.name}
-      closeLabel={t('common.close')}
+      closeLabel={t(hasAddedRoom ? 'common.done' : 'common.cancel')}
       isDirty={isDirty}
       onClose={options.onClose}
       footer={
         <>
           <FormError control={form.control} />
-          <ButtonRow>
+          <View style={styles.buttons}>
             <Button
               variant="soft"
               label={t('building.room.saveAndAddAnother')}
               {...getSaveProps('next', saveAndProposeNext)}
             />
             <Button label={t('common.save')} {...getSaveProps('close', saveAndClose)} />
-          </ButtonRow>
+          </View>
         </>
       }
     >
@@ -69,3 +73,9 @@ export function NewRoomSheet(options: NewRoomOptions) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // The labels differ too much in length for a ButtonRow's equal widths.
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  button: { flexGrow: 1, flexShrink: 1 },
+});

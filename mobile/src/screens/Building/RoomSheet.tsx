@@ -49,15 +49,15 @@ export function RoomSheet({ room, view, onAddSimilar, onClose }: Props) {
           </>
         }
       >
+        <AppText variant="secondary" color="textSecondary">
+          {t(room.beds.length > 0 ? 'building.beds.editHint' : 'building.beds.none')}
+        </AppText>
         <BedGrid
           beds={room.beds}
           renderBed={(bed) => (
             <BedLabelButton label={bed.label} onPress={() => setEditedBedId(bed.id)} />
           )}
         />
-        <AppText variant="secondary" color="textSecondary">
-          {t(room.beds.length > 0 ? 'building.beds.editHint' : 'building.beds.none')}
-        </AppText>
       </Sheet>
       {openForm === 'editRoom' && <EditRoomSheet room={room} view={view} onClose={closeForm} />}
       {openForm === 'addBeds' && (

@@ -5,7 +5,12 @@ import { createRoom } from '../../api/building';
 import type { RoomType } from '../../api/types';
 import { showToast } from '../../components/ui';
 import type { FloorView, RoomView } from '../../domain/boardView';
-import { proposeRoom, proposeSimilarRoom, type RoomProposal } from '../../domain/buildingProposals';
+import {
+  findNewestRoom,
+  proposeRoom,
+  proposeSimilarRoom,
+  type RoomProposal,
+} from '../../domain/buildingProposals';
 import { getNextName } from '../../domain/nextName';
 import { useSubmit, useZodForm } from '../../forms';
 import { useTranslation } from '../../locales';
@@ -17,7 +22,7 @@ export type NewRoomOptions = {
   floor: FloorView;
   /** Every room of the hostel. */
   rooms: readonly RoomView[];
-  /** The room to copy. Defaults to the floor's last room. */
+  /** The room to copy. Defaults to the floor's newest room. */
   template?: RoomView;
   onClose: () => void;
 };
@@ -25,7 +30,7 @@ export type NewRoomOptions = {
 export function useNewRoomForm({
   floor,
   rooms,
-  template = floor.rooms.at(-1),
+  template = findNewestRoom(floor.rooms),
   onClose,
 }: NewRoomOptions) {
   const { t } = useTranslation();
@@ -45,6 +50,7 @@ export function useNewRoomForm({
     beds: createBedsField(t, rooms),
   });
   const form = useZodForm(schema, initialValues);
+  const [hasAddedRoom, setHasAddedRoom] = useState(false);
   // Reading dirtyFields subscribes to it, which keepDirtyValues requires.
   const isDirty = Object.keys(form.formState.dirtyFields).length > 0;
 
@@ -58,6 +64,7 @@ export function useNewRoomForm({
 
   const saveAndProposeNext = useSubmit(form, async (room) => {
     await saveRoom(room);
+    setHasAddedRoom(true);
     const roomNames = rooms.map(({ name }) => name);
     form.reset({ ...form.getValues(), name: getNextName(room.name, roomNames) });
   });
@@ -67,5 +74,5 @@ export function useNewRoomForm({
     form.reset(toFormValues(proposeRoom(t, type, floor, rooms)), { keepDirtyValues: true });
   }
 
-  return { form, isDirty, changeType, saveAndClose, saveAndProposeNext };
+  return { form, isDirty, hasAddedRoom, changeType, saveAndClose, saveAndProposeNext };
 }

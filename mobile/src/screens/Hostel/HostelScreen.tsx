@@ -57,7 +57,7 @@ export function HostelScreen() {
           />
         </Group>
         <Group>
-          <MaintenanceRow isPaidPlan={hostel.plan !== 'free'} />
+          <MaintenanceRow />
           <ListRow
             leading={<IconCircle icon="time-outline" />}
             title={t('hostel.history.title')}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { IconCircle, ListRow, Tag } from '../../components/ui';
+import { useIsPaidPlan } from '../../hooks/useIsPaidPlan';
 import { useOpenTicketCount } from '../../hooks/useOpenTicketCount';
 import { useTranslation, type Translate } from '../../locales';
 
@@ -10,9 +11,10 @@ function describeTickets(t: Translate, count: number | undefined): string {
   return t('hostel.maintenance.ticketCount', { count });
 }
 
-export function MaintenanceRow({ isPaidPlan }: { isPaidPlan: boolean }) {
+export function MaintenanceRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isPaidPlan = useIsPaidPlan();
   const ticketCount = useOpenTicketCount();
   const title = t('hostel.maintenance.title');
   const subtitle = describeTickets(t, ticketCount);

@@ -58,23 +58,24 @@ export function MemberGroups({ users, onAdd, onOpen }: Props) {
 function MemberRow({ user, onPress }: { user: User; onPress: () => void }) {
   const { t } = useTranslation();
   const isSelf = useAccount().user.id === user.id;
-  const status = (isSelf && t('team.status.you')) || (isPending(user) && t('team.status.pending'));
+  const title = isSelf ? t('team.status.you', { name: user.displayName }) : user.displayName;
+  const status = isPending(user) && t('team.status.pending');
 
   return (
     <ListRow
-      aria-label={[user.displayName, getLogin(user), status].filter(Boolean).join(', ')}
+      aria-label={[title, getLogin(user), status].filter(Boolean).join(', ')}
       leading={
         <Avatar
           name={user.displayName}
           backgroundColor={user.active ? 'primarySoft' : 'surfaceVariant'}
         />
       }
-      title={user.displayName}
+      title={title}
       titleColor={user.active ? 'text' : 'textSecondary'}
       subtitle={getLogin(user)}
       trailing={
         <View style={styles.trailing}>
-          {status && <Tag label={status} tone={isSelf ? 'neutral' : 'warning'} />}
+          {status && <Tag label={status} tone="warning" />}
           <Icon name="chevron-forward" size={18} color="textSecondary" />
         </View>
       }
