@@ -26,6 +26,17 @@ export class Phone {
     await this.page.goto(previewUrl);
   }
 
+  /** Restarts in airplane mode. Only the app's own files load, as they are on a real phone. */
+  async restartOffline(): Promise<void> {
+    const apiPattern = `${getRunState().apiUrl}/**`;
+    await this.page.route(apiPattern, (route) => route.abort());
+    await this.setOffline(false);
+    await this.page.reload();
+    await this.page.getByRole('heading').first().waitFor();
+    await this.setOffline(true);
+    await this.page.unroute(apiPattern);
+  }
+
   getByRole(role: Role, name: string | RegExp): Locator {
     return this.page.getByRole(role, { name, exact: true });
   }

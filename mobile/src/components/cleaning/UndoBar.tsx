@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
-import { useBottomSpace } from '../../hooks/useBottomSpace';
+import { useBottomSpace, useFloatingBarOffset } from '../../hooks/useBottomSpace';
 import { useTranslation } from '../../locales';
 import { UNDO_WINDOW_MS, undoCleaning, useUndoStore, type Cleaning } from '../../stores/undoStore';
 import { createStyles, sizes, spacing } from '../../theme';
@@ -35,7 +35,7 @@ function useRemainingMs(endTime: number): number {
 function CleaningBar({ cleaning: { bedIds, description, expiresAt } }: { cleaning: Cleaning }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const bottom = useBottomSpace();
+  const bottom = useFloatingBarOffset();
   const remainingMs = useRemainingMs(expiresAt);
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(description), [description]);

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { useRef, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 
-import { useBottomSpace } from '../../hooks/useBottomSpace';
+import { useFloatingBarOffset } from '../../hooks/useBottomSpace';
 import { useTranslation } from '../../locales';
 import { createStyles, darkColors, radius, sizes, spacing } from '../../theme';
 import {
@@ -30,7 +30,7 @@ type Props = {
 export function CameraModal({ onCapture, onUnavailable, onClose }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const paddingBottom = useBottomSpace();
+  const paddingBottom = useFloatingBarOffset();
   const cameraRef = useRef<CameraView>(null);
   const [status, setStatus] = useState<'starting' | 'ready' | 'capturing' | 'failed'>('starting');
   const [isLightOn, setIsLightOn] = useState(false);

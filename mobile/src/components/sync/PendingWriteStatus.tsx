@@ -70,7 +70,7 @@ function RejectedStatus({ write }: Props) {
       write.kind === 'beds' && write.rejections.length > 1
         ? listBeds(t, write, rejection.bedIds)
         : t('sync.notSaved');
-    return `${subject}: ${reason}`;
+    return `${subject}. ${reason}`;
   });
 
   async function copyText() {

@@ -8,12 +8,14 @@ import {
   type PendingWrite,
 } from '../../domain/pendingWrite';
 import { useFloatingBarOffset } from '../../hooks/useBottomSpace';
+import { useFloatingBarTop } from '../../hooks/useFloatingBarTop';
 import { usePendingWrites } from '../../hooks/useWrites';
 import { useTranslation } from '../../locales';
 import { useConnectionStore } from '../../stores/connectionStore';
 import { useWriteQueueStore } from '../../stores/writeQueueStore';
 import { createStyles, floatingShadow, radius, sizes, spacing } from '../../theme';
 import { AppText, Icon, PressableScale } from '../ui';
+import { hideToast } from '../ui/showToast';
 import { NotSavedSheet } from './NotSavedSheet';
 
 /** Lets touches through, since it floats over the beds. */
@@ -43,12 +45,18 @@ function NotSavedPill({ writes }: { writes: PendingWrite[] }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const label = t('sync.pill.notSaved', { count: writes.length });
 
+  function openSheet() {
+    // The toast about the same write would cover the sheet's title.
+    hideToast();
+    setIsSheetOpen(true);
+  }
+
   return (
     <>
       <PressableScale
         aria-label={label}
         hitSlop={spacing.xs}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={openSheet}
         style={[styles.pill, styles.notSavedPill]}
       >
         <Icon name="alert-circle" size={16} color="onPrimary" />
@@ -65,7 +73,7 @@ function NotSavedPill({ writes }: { writes: PendingWrite[] }) {
 /** The pills that float over every signed-in screen while work is waiting or was not saved. */
 export function SyncStatus() {
   const styles = useStyles();
-  const bottom = useFloatingBarOffset() + sizes.tabBar + spacing.sm;
+  const bottom = Math.max(useFloatingBarOffset(), useFloatingBarTop() + spacing.xs);
   const unsavedWrites = usePendingWrites().filter(needsAttention);
 
   return (

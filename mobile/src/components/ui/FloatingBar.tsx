@@ -1,10 +1,11 @@
-import type { PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useReportFloatingBarTop } from '../../hooks/useFloatingBarTop';
 import { createStyles, floatingShadow, sizes, spacing } from '../../theme';
 
 type Props = PropsWithChildren<{
-  /** The distance from the bottom edge, usually `useBottomSpace()`. */
+  /** The distance from the bottom edge, usually `useFloatingBarOffset()`. */
   bottom: number;
   style?: StyleProp<ViewStyle>;
 }>;
@@ -12,8 +13,14 @@ type Props = PropsWithChildren<{
 /** A rounded bar that floats over the content: the tab bar, a bulk bar or an undo bar. */
 export function FloatingBar({ bottom, style, children }: Props) {
   const styles = useStyles();
+  const [height, setHeight] = useState(0);
+  useReportFloatingBarTop(bottom + height);
+
   return (
-    <View style={[styles.anchor, { bottom }]}>
+    <View
+      style={[styles.anchor, { bottom }]}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+    >
       <View style={[styles.bar, style]}>{children}</View>
     </View>
   );
