@@ -114,6 +114,20 @@ def test_saving_is_one_revision(manager, housekeeper, colleague, room, second_ro
     assert manager.get("/board")["revision"] == revision + 1
 
 
+def test_saving_query_count_is_independent_of_the_team_size(
+    app, manager, housekeeper, colleague, room, second_room
+):
+    with record_queries(app) as one_person_queries:
+        manager.post("/splits", build_split((housekeeper, room.bed_ids)))
+    manager.post("/assignments", {"housekeeperId": None, "rooms": [{"roomId": room.id}]})
+    split = build_split((housekeeper, room.bed_ids), (colleague, second_room.bed_ids))
+
+    with record_queries(app) as two_person_queries:
+        manager.post("/splits", split)
+
+    assert len(two_person_queries) == len(one_person_queries)
+
+
 def test_saving_tells_each_housekeeper_once(manager, housekeeper, room, second_room, events):
     events.clear()
 
@@ -128,6 +142,7 @@ def test_all_of_a_rooms_work_becomes_a_whole_room_assignment(manager, housekeepe
     manager.post("/splits", request_proposal(manager, housekeeper))
 
     assert manager.get("/board")["assignments"][0]["bedIds"] == []
+    assert housekeeper.get_bed_ids() == set(room.bed_ids)
 
 
 def test_check_out_after_the_proposal_stays_unassigned(manager, housekeeper, room):

@@ -5,7 +5,7 @@ from collections.abc import Collection, Iterable, Sequence
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy import ColumnElement, Select, insert, select
 from sqlalchemy.orm import subqueryload
 
 from topsheet.errors import ApiError, ErrorCode
@@ -23,6 +23,16 @@ class RoomSelection:
     room_id: UUID
     # Empty means the whole room.
     bed_ids: Sequence[UUID] = ()
+
+
+@dataclass(frozen=True)
+class BedGrant:
+    """The beds that one housekeeper is to receive in one room."""
+
+    housekeeper_id: UUID
+    room_id: UUID
+    bed_ids: Sequence[UUID]
+    is_whole_room: bool
 
 
 def load_open_assignments(hostel: Hostel, *conditions: ColumnElement[bool]) -> Sequence[Assignment]:
@@ -80,6 +90,35 @@ def assign_beds(
     if notify_assignee:
         _notify_housekeepers(write, manager, assignments, is_removal=False)
     return assignments
+
+
+def assign_free_beds(
+    write: HostelWrite,
+    manager: User,
+    grants: Iterable[BedGrant],
+    open_assignments: Iterable[Assignment],
+) -> None:
+    """Give out beds that the caller has checked and that nobody holds.
+
+    The beds are inserted in bulk, so `assigned_beds` of a loaded assignment does not list them.
+    """
+    existing_assignments = {(a.housekeeper_id, a.room_id): a for a in open_assignments}
+    assignments = []
+    bed_rows = []
+    for grant in grants:
+        key = (grant.housekeeper_id, grant.room_id)
+        assignment = existing_assignments.get(key) or _create_assignment(write, manager, *key)
+        assignment.is_whole_room |= grant.is_whole_room
+        assignments.append(assignment)
+        bed_rows += [
+            {"assignment_id": assignment.id, **_get_bed_values(write, bed_id)}
+            for bed_id in grant.bed_ids
+        ]
+
+    if assignments:
+        db.session.execute(insert(AssignedBed), bed_rows)
+        write.emit(EventName.ASSIGNMENT_CREATED, MANAGERS, [a.housekeeper_id for a in assignments])
+        _notify_housekeepers(write, manager, assignments, is_removal=False)
 
 
 def unassign_beds(write: HostelWrite, manager: User, selections: Sequence[RoomSelection]) -> None:
@@ -180,14 +219,17 @@ def _create_assignment(
 
 def _add_beds(write: HostelWrite, assignment: Assignment, bed_ids: Iterable[UUID]) -> None:
     assignment.assigned_beds.extend(
-        AssignedBed(
-            hostel_id=write.hostel.id,
-            bed_id=bed_id,
-            board_date=assignment.board_date,
-            created_at=write.now,
-        )
-        for bed_id in bed_ids
+        AssignedBed(**_get_bed_values(write, bed_id)) for bed_id in bed_ids
     )
+
+
+def _get_bed_values(write: HostelWrite, bed_id: UUID) -> dict[str, object]:
+    return {
+        "hostel_id": write.hostel.id,
+        "bed_id": bed_id,
+        "board_date": write.hostel.board_date,
+        "created_at": write.now,
+    }
 
 
 def _release_beds(

@@ -1,17 +1,17 @@
 """Proposes and saves an even split of the unassigned beds."""
 
 from collections import defaultdict
-from collections.abc import Mapping, Sequence
+from collections.abc import Container, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
 from topsheet.errors import ApiError, ErrorCode
 from topsheet.extensions import db
-from topsheet.models import Bed, Floor, Hostel, Room, User
+from topsheet.models import Assignment, Bed, Floor, Hostel, Room, User
 from topsheet.services.assignments import (
-    RoomSelection,
-    assign_beds,
+    BedGrant,
+    assign_free_beds,
     check_housekeepers,
     load_open_assignments,
 )
@@ -41,7 +41,7 @@ class SplitResult:
 def propose_split(hostel: Hostel, housekeeper_ids: Sequence[UUID]) -> Split:
     """Divide the unassigned beds that are still to clean. Changes nothing."""
     check_housekeepers(hostel, housekeeper_ids)
-    holder_ids = _load_holder_ids(hostel)
+    holder_ids = _get_holder_ids(load_open_assignments(hostel))
     open_rooms = []
     # The floor id of each uncleaned bed, by the id of its holder.
     held_floor_ids = defaultdict(list)
@@ -71,44 +71,63 @@ def save_split(write: HostelWrite, manager: User, split: Split) -> SplitResult:
     requested_holder_ids = {
         bed_id: share.housekeeper_id for share in split.shares for bed_id in share.bed_ids
     }
-    requested_beds = load_records(Bed, hostel, requested_holder_ids, include_archived=True)
-    current_holder_ids = _load_holder_ids(hostel)
-    holder_ids = requested_holder_ids | current_holder_ids
+    beds_by_room = _load_beds_by_room(hostel)
+    active_bed_ids = {bed.id for beds in beds_by_room.values() for bed in beds}
+    # Raises for an id that is not even that of an archived bed of this hostel.
+    load_records(Bed, hostel, requested_holder_ids.keys() - active_bed_ids, include_archived=True)
 
-    selections = defaultdict(list)
-    for room, beds in _load_beds_by_room(hostel).items():
-        new_bed_ids = defaultdict(list)
-        for bed in beds:
-            if bed.id in holder_ids and bed.id not in current_holder_ids:
-                new_bed_ids[holder_ids[bed.id]].append(bed.id)
-        is_whole_room = _has_single_holder(beds, holder_ids)
-        for user_id, bed_ids in new_bed_ids.items():
-            selections[user_id].append(RoomSelection(room.id, () if is_whole_room else bed_ids))
-    for user_id, own_selections in selections.items():
-        assign_beds(write, manager, user_id, own_selections)
+    assignments = load_open_assignments(hostel)
+    current_holder_ids = _get_holder_ids(assignments)
+    holder_ids = requested_holder_ids | current_holder_ids
+    grants = [
+        grant
+        for room, beds in beds_by_room.items()
+        for grant in _build_grants(room, beds, holder_ids, current_holder_ids.keys())
+    ]
+    assign_free_beds(write, manager, grants, assignments)
 
     skipped_bed_ids = [
         bed_id
         for bed_id, user_id in requested_holder_ids.items()
-        if requested_beds[bed_id].archived_at or holder_ids[bed_id] != user_id
+        if bed_id not in active_bed_ids or holder_ids[bed_id] != user_id
     ]
     return SplitResult(len(requested_holder_ids) - len(skipped_bed_ids), skipped_bed_ids)
+
+
+def _build_grants(
+    room: Room,
+    beds: Sequence[Bed],
+    holder_ids: Mapping[UUID, UUID],
+    held_bed_ids: Container[UUID],
+) -> list[BedGrant]:
+    """`holder_ids` is the outcome of the split, and `held_bed_ids` were assigned before it.
+
+    Someone who ends up with all of a room's work takes the whole room, and so its later check-outs.
+    """
+    free_bed_ids = [bed.id for bed in beds if bed.id not in held_bed_ids]
+    new_bed_ids = defaultdict(list)
+    for bed_id in free_bed_ids:
+        if bed_id in holder_ids:
+            new_bed_ids[holder_ids[bed_id]].append(bed_id)
+
+    # Work that nobody takes adds None, which also keeps the room from being whole.
+    worker_ids = {holder_ids.get(bed.id) for bed in beds if bed.id in holder_ids or _is_to_do(bed)}
+    is_whole_room = len(worker_ids) == 1
+    return [
+        BedGrant(user_id, room.id, free_bed_ids if is_whole_room else bed_ids, is_whole_room)
+        for user_id, bed_ids in new_bed_ids.items()
+    ]
 
 
 def _is_to_do(bed: Bed) -> bool:
     return bed.needs_cleaning and not bed.is_clean
 
 
-def _has_single_holder(beds: Sequence[Bed], holder_ids: Mapping[UUID, UUID]) -> bool:
-    """Whether one person has all of a room's work, and so should also get its later check-outs."""
-    return len({holder_ids.get(b.id) for b in beds if b.id in holder_ids or _is_to_do(b)}) == 1
-
-
-def _load_holder_ids(hostel: Hostel) -> dict[UUID, UUID]:
+def _get_holder_ids(assignments: Sequence[Assignment]) -> dict[UUID, UUID]:
     """Return the housekeeper id of each assigned bed."""
     return {
         bed_id: assignment.housekeeper_id
-        for assignment in load_open_assignments(hostel)
+        for assignment in assignments
         for bed_id in assignment.held_bed_ids
     }
 
