@@ -31,7 +31,12 @@ export function Photo({ url, label, contentFit = 'cover', isCompact = false, sty
   return (
     <View style={style}>
       {status !== 'loaded' && (
-        <View style={[styles.placeholder, { backgroundColor: colors.surfaceVariant }]}>
+        <View
+          style={[
+            styles.placeholder,
+            status === 'failed' && { backgroundColor: colors.surfaceVariant },
+          ]}
+        >
           {status === 'loading' ? (
             <ActivityIndicator color={colors.textSecondary} />
           ) : (

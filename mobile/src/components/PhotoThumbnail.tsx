@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useTranslation } from '../locales';
-import { radius } from '../theme';
+import { createStyles, radius } from '../theme';
 import { Photo } from './Photo';
 import { PhotoViewer } from './PhotoViewer';
 import { PressableScale } from './ui';
@@ -17,6 +16,7 @@ type Props = {
 /** A cropped photo that opens full screen. */
 export function PhotoThumbnail({ url, label, size = 'small' }: Props) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
 
   return (
@@ -42,9 +42,9 @@ export function PhotoThumbnail({ url, label, size = 'small' }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  frame: { overflow: 'hidden', borderRadius: radius.tile },
+const useStyles = createStyles((colors) => ({
+  frame: { overflow: 'hidden', borderRadius: radius.tile, backgroundColor: colors.surfaceVariant },
   small: { width: 72, height: 72 },
   wide: { width: '100%', maxWidth: 480, aspectRatio: 16 / 9 },
   photo: { flex: 1 },
-});
+}));

@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SectionHeader } from '../../components/ui';
@@ -7,7 +8,7 @@ import { useTranslation } from '../../locales';
 import { getServerTime } from '../../stores/clock';
 import { spacing } from '../../theme';
 
-export function InboxDayHeader({ date }: { date: string }) {
+export function InboxDayHeader({ date, trailing }: { date: string; trailing: ReactNode }) {
   const { t, formatDay, formatPattern } = useTranslation();
   const today = formatPattern(getServerTime(), 'yyyy-MM-dd');
   const ageInDays = differenceInCalendarDays(parseISO(today), parseISO(date));
@@ -15,7 +16,7 @@ export function InboxDayHeader({ date }: { date: string }) {
 
   return (
     <View style={styles.header}>
-      <SectionHeader title={title.charAt(0).toUpperCase() + title.slice(1)} />
+      <SectionHeader title={title.charAt(0).toUpperCase() + title.slice(1)} trailing={trailing} />
     </View>
   );
 }

@@ -20,6 +20,7 @@ import { spacing } from '../../theme';
 import { InboxDayHeader } from './InboxDayHeader';
 import { buildInboxItems } from './inboxItems';
 import { InboxRow } from './InboxRow';
+import { MarkAllReadButton } from './MarkAllReadButton';
 
 export function InboxList() {
   const { t } = useTranslation();
@@ -75,9 +76,9 @@ export function InboxList() {
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      renderItem={({ item }) =>
+      renderItem={({ item, index }) =>
         item.type === 'day' ? (
-          <InboxDayHeader date={item.date} />
+          <InboxDayHeader date={item.date} trailing={index === 0 && <MarkAllReadButton />} />
         ) : (
           <InboxRow
             entry={item.entry}

@@ -46,6 +46,7 @@ export const InboxRow = memo(function InboxRow({ entry, isFirst, isLast, onPress
 
   return (
     <Card style={[styles.card, !isFirst && styles.joinedTop, !isLast && styles.joinedBottom]}>
+      {!isFirst && <Divider />}
       <ListRow
         aria-label={[!entry.read && t('inbox.unread'), title, body, time]
           .filter(Boolean)
@@ -64,7 +65,6 @@ export const InboxRow = memo(function InboxRow({ entry, isFirst, isLast, onPress
         }
         onPress={() => onPress(entry)}
       />
-      {!isLast && <Divider />}
     </Card>
   );
 });

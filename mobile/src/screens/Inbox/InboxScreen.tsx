@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { SettingsButton } from '../../components/SettingsButton';
-import { IconButton, Screen, ScreenHeader, showToast } from '../../components/ui';
+import { Screen, ScreenHeader } from '../../components/ui';
 import { useAccount } from '../../hooks/useAccount';
-import { useInbox, useMarkInboxRead } from '../../hooks/useInbox';
-import { translateError, useTranslation } from '../../locales';
+import { useInbox } from '../../hooks/useInbox';
+import { useTranslation } from '../../locales';
 import { InboxList } from './InboxList';
 
 /** A tab for a manager, and a pushed screen for a housekeeper. */
@@ -13,13 +13,8 @@ export function InboxScreen() {
   const navigation = useNavigation();
   const isManager = useAccount().user.role === 'manager';
   const firstPage = useInbox().data?.pages[0];
-  const { mutate: markRead } = useMarkInboxRead();
   const count = firstPage?.unreadCount ?? 0;
   const status = count > 0 ? t('inbox.unreadCount', { count }) : t('inbox.allRead');
-
-  function markAllRead() {
-    markRead({}, { onError: (error) => showToast(translateError(t, error), 'error') });
-  }
 
   return (
     <Screen>
@@ -27,18 +22,7 @@ export function InboxScreen() {
         title={t('common.tabs.inbox')}
         subtitle={firstPage?.entries.length ? status : undefined}
         onBack={isManager ? undefined : navigation.goBack}
-        actions={
-          <>
-            {count > 0 && (
-              <IconButton
-                icon="checkmark-done"
-                label={t('inbox.markAllRead')}
-                onPress={markAllRead}
-              />
-            )}
-            {isManager && <SettingsButton />}
-          </>
-        }
+        actions={isManager && <SettingsButton />}
       />
       <InboxList />
     </Screen>

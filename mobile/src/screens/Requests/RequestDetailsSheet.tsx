@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import type { RoomRequest } from '../../api/requests';
 import { Divider, IconCircle, ListRow, Notice, Sheet } from '../../components/ui';
 import { useTranslation } from '../../locales';
@@ -28,10 +30,8 @@ export function RequestDetailsSheet({ request, isConflict, onAnswer, onClose }: 
       onClose={onClose}
     >
       {isConflict && <Notice tone="warning" message={t('errors.codes.request_already_resolved')} />}
-      <RequestContent request={request} />
       {resolvedBy && resolvedAt && (
-        <>
-          <Divider />
+        <View>
           <ListRow
             leading={<IconCircle icon={icon} tone={tone} />}
             title={text}
@@ -40,8 +40,10 @@ export function RequestDetailsSheet({ request, isConflict, onAnswer, onClose }: 
               time: formatRecentTime(resolvedAt),
             })}
           />
-        </>
+          <Divider />
+        </View>
       )}
+      <RequestContent request={request} />
     </Sheet>
   );
 }

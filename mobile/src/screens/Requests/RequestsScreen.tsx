@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 
+import { NotificationPrompt } from '../../components/NotificationPrompt';
 import { SettingsButton } from '../../components/SettingsButton';
 import {
   FailedState,
@@ -35,6 +36,7 @@ export function RequestsScreen({ navigation, route }: TabScreenProps<'Requests'>
       <ScreenScroll refreshControl={<PullToRefresh onRefresh={refetch} />}>
         {!data && (error ? <FailedState error={error} onRetry={refetch} /> : <ListSkeleton />)}
         {data && error && <StaleLine onRetry={refetch} />}
+        {data && pendingCount === 0 && <NotificationPrompt />}
         {data && (
           <RequestList
             {...data}

@@ -1,7 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 
 import { FACT_SEPARATOR } from '../../components/board/bedText';
-import { Group, ListRow } from '../../components/ui';
+import { Group, Icon, ListRow } from '../../components/ui';
 import type { RoomView } from '../../domain/boardView';
 import { useTranslation, type Translate } from '../../locales';
 import { useColors } from '../../theme';
@@ -41,7 +41,9 @@ export function RoomChoiceList({ category, choices, savingRoomId, onChoose }: Pr
           trailing={
             choice.room.id === savingRoomId ? (
               <ActivityIndicator color={colors.primary} />
-            ) : undefined
+            ) : (
+              <Icon name="add-circle-outline" size={26} color="primary" />
+            )
           }
           onPress={() => onChoose(choice.room)}
         />
