@@ -2,9 +2,10 @@ import { Linking, StyleSheet } from 'react-native';
 
 import { useAccount } from '../hooks/useAccount';
 import { useTranslation } from '../locales';
-import { sizes } from '../theme';
+import { sizes, spacing } from '../theme';
 import {
   AppText,
+  BedIllustration,
   Button,
   Card,
   Group,
@@ -12,7 +13,6 @@ import {
   ListRow,
   ScreenScroll,
   showToast,
-  BedIllustration,
   type IconName,
 } from './ui';
 
@@ -42,7 +42,7 @@ export function UpgradeExplanation({ feature }: { feature: PaidFeature }) {
       <AppText variant="heading" align="center" role="heading">
         {t(`upgrade.${feature}.title`)}
       </AppText>
-      <Group>
+      <Card style={styles.features}><Group>
         {PAID_FEATURES.map((paidFeature) => (
           <ListRow
             key={paidFeature}
@@ -51,7 +51,7 @@ export function UpgradeExplanation({ feature }: { feature: PaidFeature }) {
             subtitle={t(`upgrade.${paidFeature}.benefit`)}
           />
         ))}
-      </Group>
+      </Group></Card>
       <Card>
         <AppText variant="value" color="textSecondary" align="center">
           {t('upgrade.instructions', { code })}
@@ -67,4 +67,5 @@ export function UpgradeExplanation({ feature }: { feature: PaidFeature }) {
 
 const styles = StyleSheet.create({
   content: { alignSelf: 'center', width: '100%', maxWidth: sizes.maxContentWidth },
+  features: { paddingVertical: spacing.xs },
 });

@@ -43,11 +43,12 @@ export function stubTransport(handleRequest: RequestHandler): StubRequest[] {
     requests.push(request);
     const result = await handleRequest(request);
     const { status, data, headers } = result instanceof Reply ? result : new Reply(200, result);
+    // The round trip through JSON shares no object with the handler, as on a real network.
+    const text = typeof data === 'string' ? data : JSON.stringify(data);
     return {
       status,
       statusText: '',
-      // The round trip through JSON shares no object with the handler, as on a real network.
-      data: typeof data === 'string' ? data : JSON.stringify(data),
+      data: config.responseType === 'arraybuffer' ? new TextEncoder().encode(text).buffer : text,
       headers: { 'x-server-time': new Date().toISOString(), ...headers },
       config,
     };

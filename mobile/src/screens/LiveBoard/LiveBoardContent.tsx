@@ -10,6 +10,7 @@ import { useBoard } from '../../hooks/useBoard';
 import { useIsPaidPlan } from '../../hooks/useIsPaidPlan';
 import { refreshBoard } from '../../stores/boardStore';
 import { ConnectionLine } from './ConnectionLine';
+import { FLOOR_LABEL_HEIGHT } from './gridLayout';
 import { RoomGrid } from './RoomGrid';
 import { RoomGridSkeleton } from './RoomGridSkeleton';
 import { TeamCard } from './TeamCard';
@@ -71,5 +72,5 @@ export function LiveBoardContent() {
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   sidePanel: { width: SIDE_PANEL_WIDTH },
-  sidePanelContent: { paddingLeft: 0 },
+  sidePanelContent: { paddingTop: FLOOR_LABEL_HEIGHT, paddingLeft: 0 },
 });

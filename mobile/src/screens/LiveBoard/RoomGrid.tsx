@@ -12,6 +12,7 @@ import {
   buildGridItems,
   chooseGridLayout,
   FLOOR_LABEL_HEIGHT,
+  measureGridContent,
   TILE_GAP,
   type GridItem,
 } from './gridLayout';
@@ -29,14 +30,14 @@ export function RoomGrid({ floors, ticketCounts, footer, onRefresh }: Props) {
   const paddingBottom = useBottomSpace();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [size, setSize] = useState({ width: windowWidth, height: 0 });
-  const { columnCount, tileWidth, tileHeight } = chooseGridLayout(
+  const { columnCount, tileWidth, tileHeight, hasLargeText } = chooseGridLayout(
     {
       width: size.width - 2 * spacing.md,
       // Tiles stay small above a footer, which needs the room.
       height: footer ? 0 : size.height - paddingBottom,
       fontScale,
     },
-    floors.map((floor) => floor.rooms.length),
+    measureGridContent(floors),
   );
 
   const openRoom = useCallback(
@@ -64,6 +65,7 @@ export function RoomGrid({ floors, ticketCounts, footer, onRefresh }: Props) {
             ticketCount={ticketCounts?.[room.id] ?? 0}
             width={tileWidth}
             height={tileHeight}
+            hasLargeText={hasLargeText}
             onPress={openRoom}
           />
         ))}

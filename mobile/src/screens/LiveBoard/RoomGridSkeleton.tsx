@@ -14,7 +14,7 @@ export function RoomGridSkeleton() {
             <SkeletonBlock width={96} height={14} />
           </View>
           {Array.from({ length: tileCount }, (_, tileIndex) => (
-            <SkeletonBlock key={tileIndex} width="22.5%" height={64} />
+            <SkeletonBlock key={tileIndex} width="23.3%" height={64} />
           ))}
         </View>
       ))}
@@ -23,6 +23,6 @@ export function RoomGridSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  floor: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
+  floor: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: TILE_GAP },
   label: { width: '100%', paddingTop: TILE_GAP },
 });

@@ -8,7 +8,6 @@ import { getProgressStatus, type ProgressStatus } from '../../domain/progress';
 import { useTranslation } from '../../locales';
 import { radius, spacing, useColors, type ColorName } from '../../theme';
 
-const LARGE_TILE_MIN_WIDTH = 140;
 const OUTLINE_WIDTH = 1.5;
 
 interface Appearance {
@@ -35,6 +34,7 @@ type Props = {
   ticketCount: number;
   width: number;
   height: number;
+  hasLargeText: boolean;
   onPress: (roomId: string) => void;
 };
 
@@ -42,7 +42,7 @@ export const RoomTile = memo(function RoomTile({
   room,
   ticketCount,
   width,
-  height,
+  height, hasLargeText,
   onPress,
 }: Props) {
   const { t } = useTranslation();
@@ -50,8 +50,7 @@ export const RoomTile = memo(function RoomTile({
   const { cleanCount, totalCount } = room.progress;
   const status = getProgressStatus(room.progress);
   const { icon, foreground, background } = APPEARANCES[status];
-  const isLarge = width >= LARGE_TILE_MIN_WIDTH;
-  const iconSize = isLarge ? 20 : 14;
+  const iconSize = hasLargeText ? 20 : 14;
   const label = [
     room.name,
     t(`liveBoard.statuses.${status}`),
@@ -71,15 +70,15 @@ export const RoomTile = memo(function RoomTile({
           y={OUTLINE_WIDTH / 2}
           width={width - OUTLINE_WIDTH}
           height={height - OUTLINE_WIDTH}
-          rx={isLarge ? radius.card : radius.field}
+          rx={hasLargeText ? radius.card : radius.field}
           fill={background ? colors[background] : 'none'}
           stroke={colors[background ?? 'border']}
           strokeWidth={OUTLINE_WIDTH}
         />
       </Svg>
-      <View style={[styles.content, isLarge && styles.largeContent]}>
+      <View style={[styles.content, hasLargeText && styles.largeContent]}>
         <AppText
-          variant={isLarge ? 'title' : 'bedLabel'}
+          variant={hasLargeText ? 'title' : 'bedLabel'}
           numberOfLines={1}
           // Names often differ only in their last characters.
           ellipsizeMode="middle"
@@ -91,23 +90,28 @@ export const RoomTile = memo(function RoomTile({
         <View style={styles.status}>
           <Icon name={icon} size={iconSize} color={foreground} />
           <AppText
-            variant={isLarge ? 'heading' : 'label'}
+            variant={hasLargeText && totalCount > 0 ? 'heading' : 'label'}
             color={foreground}
             numberOfLines={1}
             style={styles.fraction}
           >
-            {totalCount > 0 && `${cleanCount}/${totalCount}`}
+            {totalCount > 0 ? `${cleanCount}/${totalCount}` : hasLargeText && t('common.room.nothingToClean')}
           </AppText>
-          {ticketCount > 0 && <Icon name="construct" size={iconSize} color={foreground} />}
         </View>
       </View>
+      {ticketCount > 0 && (
+        <View style={[styles.ticketMark, { backgroundColor: colors.danger }]}>
+          <Icon name="construct" size={hasLargeText ? 18 : 11} color="onPrimary" />
+        </View>
+      )}
     </PressableScale>
   );
 });
 
 const styles = StyleSheet.create({
-  content: { flex: 1, justifyContent: 'space-between', padding: spacing.xs },
+  content: { flex: 1, justifyContent: 'space-between', padding: spacing.xs, paddingRight: spacing.xxs },
   largeContent: { padding: spacing.sm },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs, minHeight: spacing.lg },
   fraction: { flex: 1 },
+  ticketMark: { position: 'absolute', right: -spacing.xxs, bottom: -spacing.xxs, padding: spacing.xxs, borderRadius: radius.pill },
 });
