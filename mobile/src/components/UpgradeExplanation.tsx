@@ -42,16 +42,18 @@ export function UpgradeExplanation({ feature }: { feature: PaidFeature }) {
       <AppText variant="heading" align="center" role="heading">
         {t(`upgrade.${feature}.title`)}
       </AppText>
-      <Card style={styles.features}><Group>
-        {PAID_FEATURES.map((paidFeature) => (
-          <ListRow
-            key={paidFeature}
-            leading={<IconCircle icon={`${FEATURE_ICONS[paidFeature]}-outline`} />}
-            title={t(`${paidFeature}.title`)}
-            subtitle={t(`upgrade.${paidFeature}.benefit`)}
-          />
-        ))}
-      </Group></Card>
+      <Card style={styles.features}>
+        <Group>
+          {PAID_FEATURES.map((paidFeature) => (
+            <ListRow
+              key={paidFeature}
+              leading={<IconCircle icon={`${FEATURE_ICONS[paidFeature]}-outline`} />}
+              title={t(`${paidFeature}.title`)}
+              subtitle={t(`upgrade.${paidFeature}.benefit`)}
+            />
+          ))}
+        </Group>
+      </Card>
       <Card>
         <AppText variant="value" color="textSecondary" align="center">
           {t('upgrade.instructions', { code })}

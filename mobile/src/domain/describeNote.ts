@@ -14,10 +14,15 @@ export function describePreset(t: Translate, preset: NotePreset): string {
   return t(`notes.presets.${preset}`);
 }
 
-/** Joins the preset, in the reader's language, and the text, as its author typed it. */
+/**
+ * Joins the preset, in the reader's language, and the text, as its author typed it. A note has
+ * neither only after its author's erasure.
+ */
 export function describeNote(
   t: Translate,
   { preset, text }: Pick<Schemas['NoteCreate'], 'preset' | 'text'>,
 ): string {
-  return [preset && describePreset(t, preset), text].filter(Boolean).join(' – ');
+  return (
+    [preset && describePreset(t, preset), text].filter(Boolean).join(' – ') || t('notes.erased')
+  );
 }

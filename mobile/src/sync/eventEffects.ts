@@ -17,7 +17,7 @@ const STALE_RESOURCES: Record<EventName, Resource[]> = {
   'inbox.updated': ['inbox'],
   'notification.pushed': [],
   'ticket.updated': ['tickets', 'liveBoard'],
-  'team.updated': ['team', 'board', 'history', 'tickets'],
+  'team.updated': ['team', 'board', 'history', 'tickets', 'requests'],
   'account.updated': ['account'],
 };
 

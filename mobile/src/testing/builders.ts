@@ -9,7 +9,6 @@ import type {
   Person,
   Role,
   Room,
-  Schemas,
   Session,
   User,
 } from '../api/types';
@@ -65,24 +64,6 @@ export function buildAssignment(overrides: Partial<Assignment> = {}): Assignment
     housekeeperId: 'housekeeper-1',
     instructions: null,
     bedIds: [],
-    ...overrides,
-  };
-}
-
-export function buildNote(overrides: Partial<Schemas['Note']> = {}): Schemas['Note'] {
-  return {
-    id: 'note-1',
-    idempotencyKey: 'note-key-1',
-    roomId: 'room-1',
-    bedId: null,
-    bedLabel: null,
-    author: buildPerson(),
-    boardDate: '2027-01-10',
-    occurredAt: '2027-01-10T09:00:00Z',
-    preset: null,
-    text: 'Loose ladder',
-    maintenance: false,
-    photoUrl: null,
     ...overrides,
   };
 }

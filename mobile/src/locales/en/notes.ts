@@ -1,4 +1,5 @@
 export const notes = {
+  erased: 'Text deleted',
   presets: {
     guestStillHere: 'Guest still here',
     belongingsLeft: 'Belongings left',

@@ -21,7 +21,7 @@ export const maintenance: Messages['maintenance'] = {
   },
   moved: {
     open: '%{location}: avería reabierta',
-    inProgress: '%{location}: reparación en curso',
+    inProgress: '%{location}: en curso',
     fixed: '%{location}: avería reparada',
   },
   edit: {

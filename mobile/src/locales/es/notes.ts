@@ -1,6 +1,7 @@
 import type { Messages } from '../types';
 
 export const notes: Messages['notes'] = {
+  erased: 'Texto eliminado',
   presets: {
     guestStillHere: 'El huésped sigue aquí',
     belongingsLeft: 'Objetos olvidados',

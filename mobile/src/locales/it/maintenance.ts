@@ -20,9 +20,9 @@ export const maintenance: Messages['maintenance'] = {
     fixed: 'Riapri',
   },
   moved: {
-    open: '%{location}: guasto riaperto',
-    inProgress: '%{location}: riparazione in corso',
-    fixed: '%{location}: guasto riparato',
+    open: '%{location}: riaperto',
+    inProgress: '%{location}: in corso',
+    fixed: '%{location}: riparato',
   },
   edit: {
     title: 'Modifica guasto',

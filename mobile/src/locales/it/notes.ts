@@ -1,6 +1,7 @@
 import type { Messages } from '../types';
 
 export const notes: Messages['notes'] = {
+  erased: 'Testo eliminato',
   presets: {
     guestStillHere: 'Ospite ancora in camera',
     belongingsLeft: 'Oggetti dimenticati',

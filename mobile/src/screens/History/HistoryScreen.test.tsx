@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import type { DayHistory } from '../../api/history';
-import { buildBoard, buildNote, buildPerson } from '../../testing/builders';
+import { buildBoard, buildPerson } from '../../testing/builders';
 import { pressControl } from '../../testing/interactions';
+import { buildNote } from '../../testing/messageBuilders';
 import { renderWithProviders } from '../../testing/renderWithProviders';
 import { seedStores } from '../../testing/stores';
 import { stubApi, type StubRequest } from '../../testing/stubApi';

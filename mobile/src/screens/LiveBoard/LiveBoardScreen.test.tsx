@@ -135,7 +135,9 @@ test('a lost connection is stated above the grid', async () => {
 });
 
 test("an earlier day's board is named as such", async () => {
-  await renderLiveBoard({ board: buildBoard({ date: '2020-01-01', endsAt: '2020-01-02T00:00:00Z' }) });
+  await renderLiveBoard({
+    board: buildBoard({ date: '2020-01-01', endsAt: '2020-01-02T00:00:00Z' }),
+  });
   expect(screen.getByText(/This is the board of Wednesday 1 January/)).toBeOnTheScreen();
 });
 

@@ -23,6 +23,11 @@ export function RoomGridSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  floor: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: TILE_GAP },
+  floor: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: TILE_GAP,
+  },
   label: { width: '100%', paddingTop: TILE_GAP },
 });

@@ -42,7 +42,8 @@ export const RoomTile = memo(function RoomTile({
   room,
   ticketCount,
   width,
-  height, hasLargeText,
+  height,
+  hasLargeText,
   onPress,
 }: Props) {
   const { t } = useTranslation();
@@ -95,7 +96,9 @@ export const RoomTile = memo(function RoomTile({
             numberOfLines={1}
             style={styles.fraction}
           >
-            {totalCount > 0 ? `${cleanCount}/${totalCount}` : hasLargeText && t('common.room.nothingToClean')}
+            {totalCount > 0
+              ? `${cleanCount}/${totalCount}`
+              : hasLargeText && t('common.room.nothingToClean')}
           </AppText>
         </View>
       </View>
@@ -109,9 +112,20 @@ export const RoomTile = memo(function RoomTile({
 });
 
 const styles = StyleSheet.create({
-  content: { flex: 1, justifyContent: 'space-between', padding: spacing.xs, paddingRight: spacing.xxs },
+  content: {
+    flex: 1,
+    justifyContent: 'space-between',
+    padding: spacing.xs,
+    paddingRight: spacing.xxs,
+  },
   largeContent: { padding: spacing.sm },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs, minHeight: spacing.lg },
   fraction: { flex: 1 },
-  ticketMark: { position: 'absolute', right: -spacing.xxs, bottom: -spacing.xxs, padding: spacing.xxs, borderRadius: radius.pill },
+  ticketMark: {
+    position: 'absolute',
+    right: -spacing.xxs,
+    bottom: -spacing.xxs,
+    padding: spacing.xxs,
+    borderRadius: radius.pill,
+  },
 });

@@ -39,8 +39,7 @@ export interface GridLayout {
 }
 
 export type GridItem =
-  | { type: 'floor'; key: string; name: string }
-  | { type: 'rooms'; key: string; rooms: RoomView[] };
+  { type: 'floor'; key: string; name: string } | { type: 'rooms'; key: string; rooms: RoomView[] };
 
 export function measureGridContent(floors: readonly FloorView[]): GridContent {
   return {
@@ -57,7 +56,8 @@ function getRequiredWidth({ nameLength }: GridContent, textSize: 'regular' | 'la
 function createLayout(area: GridArea, content: GridContent, columnCount: number): GridLayout {
   const { width, fontScale } = area;
   const tileWidth = Math.floor((width - TILE_GAP * (columnCount - 1)) / columnCount);
-  const preferredHeight = area.height > 0 ? Math.min(tileWidth / TILE_ASPECT_RATIO, MAX_TILE_HEIGHT) : 0;
+  const preferredHeight =
+    area.height > 0 ? Math.min(tileWidth / TILE_ASPECT_RATIO, MAX_TILE_HEIGHT) : 0;
   const tileHeight = Math.round(Math.max(MIN_TILE_HEIGHT * fontScale, preferredHeight));
   const hasLargeText =
     tileHeight >= LARGE_TEXT_MIN_TILE_HEIGHT * fontScale &&
@@ -66,13 +66,17 @@ function createLayout(area: GridArea, content: GridContent, columnCount: number)
 }
 
 function getGridHeight({ roomCounts }: GridContent, layout: GridLayout): number {
-  const rowCount = roomCounts.reduce((sum, count) => sum + Math.ceil(count / layout.columnCount), 0);
+  const rowCount = roomCounts.reduce(
+    (sum, count) => sum + Math.ceil(count / layout.columnCount),
+    0,
+  );
   return roomCounts.length * FLOOR_LABEL_HEIGHT + rowCount * (layout.tileHeight + TILE_GAP);
 }
 
 /** Picks the largest tiles that show every floor in `area`, or the smallest if none do. */
 export function chooseGridLayout(area: GridArea, content: GridContent): GridLayout {
-  const minColumnWidth = getRequiredWidth(content, 'regular') * Math.max(area.fontScale, 1) + TILE_GAP;
+  const minColumnWidth =
+    getRequiredWidth(content, 'regular') * Math.max(area.fontScale, 1) + TILE_GAP;
   const maxColumnCount = Math.max(1, Math.floor((area.width + TILE_GAP) / minColumnWidth));
 
   for (let columnCount = 1; columnCount < maxColumnCount; columnCount++) {

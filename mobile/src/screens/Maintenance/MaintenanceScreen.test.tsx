@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Ticket, TicketStatus } from '../../api/tickets';
-import { buildAccount, buildNote } from '../../testing/builders';
+import { buildAccount } from '../../testing/builders';
 import { fillFields, pressControl } from '../../testing/interactions';
+import { buildNote } from '../../testing/messageBuilders';
 import { renderWithProviders } from '../../testing/renderWithProviders';
 import { seedStores } from '../../testing/stores';
 import { errorReply, stubApi, type StubRequest } from '../../testing/stubApi';
