@@ -5,6 +5,8 @@ from passlib.hash import argon2
 
 from topsheet.services.blocking import release_connection, run_in_thread
 
+# Loaded lazily, the backend would replace the methods that queued calls already hold.
+argon2.set_backend("argon2_cffi")
 # OWASP's recommended Argon2id parameters: 19 MiB, two passes, one lane.
 _hasher = argon2.using(memory_cost=19 * 1024, rounds=2, parallelism=1)  # type: ignore[no-untyped-call]
 
