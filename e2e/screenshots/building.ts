@@ -1,4 +1,4 @@
-import { openHostelSection } from '../support/hostelTab';
+import { openHostelScreen } from '../support/navigation';
 import { failRequests, holdRequests } from '../support/requestStates';
 import { expect, test } from '../support/screenshotFixtures';
 
@@ -27,7 +27,7 @@ test('First floor and room', async ({ phone, hostel, t, capture }) => {
 
 test('Rooms and beds', async ({ phone, sample, t, capture }) => {
   await phone.signIn(sample.manager);
-  await openHostelSection(phone, t, 'building');
+  await openHostelScreen(phone, 'building');
   await capture('06-list');
 
   await phone.tapButton(/^Dorm 1,/);
@@ -45,7 +45,7 @@ test('Rooms and beds', async ({ phone, sample, t, capture }) => {
 
 test('Floors', async ({ phone, sample, t, capture }) => {
   await phone.signIn(sample.manager);
-  await openHostelSection(phone, t, 'building');
+  await openHostelScreen(phone, 'building');
   await phone.tapButton(t('building.order.title'));
   await capture('11-reorder');
   await phone.tapButton(t('common.cancel'));
@@ -64,7 +64,7 @@ test('Long names and a 66-bed dorm', async ({ phone, hostel, t, capture }) => {
   await hostel.addRoom(floor, LONG_ROOM_NAME, labels.flat());
   await hostel.addRoom(floor, 'Family suite', ['Double by the window', 'Sofa bed', 'Cot']);
   await phone.signIn(hostel.manager);
-  await openHostelSection(phone, t, 'building');
+  await openHostelScreen(phone, 'building');
   await capture('14-long-names');
 
   await phone.tapButton(/^The Grand/);
@@ -82,13 +82,13 @@ test('Long names and a 66-bed dorm', async ({ phone, hostel, t, capture }) => {
 test('Loading', { tag: '@state' }, async ({ phone, hostel, t, capture }) => {
   await holdRequests(phone.page, 'GET /board');
   await phone.signIn(hostel.manager);
-  await openHostelSection(phone, t, 'building');
+  await openHostelScreen(phone, 'building');
   await capture('18-loading');
 });
 
 test('Failed', { tag: '@state' }, async ({ phone, hostel, t, capture }) => {
   await failRequests(phone.page, 'GET /board');
   await phone.signIn(hostel.manager);
-  await openHostelSection(phone, t, 'building');
+  await openHostelScreen(phone, 'building');
   await capture('19-failed');
 });

@@ -1,4 +1,4 @@
-import { openHostelSection } from '../support/hostelTab';
+import { openHostelScreen } from '../support/navigation';
 import { failRequests } from '../support/requestStates';
 import { expect, test } from '../support/screenshotFixtures';
 
@@ -26,7 +26,7 @@ test('Team', async ({ phone, sample, t, capture }) => {
     body: { active: false },
   });
   await phone.signIn(sample.manager);
-  await openHostelSection(phone, t, 'team');
+  await openHostelScreen(phone, 'team');
   await expect(phone.getText('Tomás Rey')).toBeVisible();
   await capture('04-list');
 
@@ -48,7 +48,7 @@ test('Team', async ({ phone, sample, t, capture }) => {
 test('Failed', { tag: '@state' }, async ({ phone, sample, t, capture }) => {
   await failRequests(phone.page, 'GET /users');
   await phone.signIn(sample.manager);
-  await openHostelSection(phone, t, 'team');
+  await openHostelScreen(phone, 'team');
   await expect(phone.getButton(t('common.retry'))).toBeVisible();
   await capture('09-failed');
 });

@@ -1,14 +1,14 @@
 import { expect, test } from '../support/fixtures';
-import { openHostelSection } from '../support/hostelTab';
+import { openHostelScreen } from '../support/navigation';
 
-test.beforeEach(async ({ phone, sample, t }) => {
+test.beforeEach(async ({ phone, sample }) => {
   await phone.signIn(sample.manager);
-  await openHostelSection(phone, t, 'building');
+  await openHostelScreen(phone, 'building');
 });
 
-test("a new room appears on another manager's phone", async ({ phone, sample, openPhone, t }) => {
+test("a new room appears on another manager's phone", async ({ phone, sample, openPhone }) => {
   const otherPhone = await openPhone(sample.manager);
-  await openHostelSection(otherPhone, t, 'building');
+  await openHostelScreen(otherPhone, 'building');
 
   await phone.tapButton(/^Dorm 2,/);
   await phone.tapButton('Add another like this');
@@ -60,4 +60,20 @@ test('a room typed offline is saved after reconnecting', async ({ phone }) => {
   await phone.tapButton('Save');
 
   await expect(phone.getButton('Seagull, Private room, 1 bed')).toBeVisible();
+});
+
+test('the last of 192 rooms is reached by scrolling', async ({ phone, sample }) => {
+  const { manager, floors, rooms } = sample;
+  for (let number = Object.keys(rooms).length + 1; number <= 192; number++) {
+    await manager.api.POST('/rooms', {
+      body: { floorId: floors.second.id, name: `Room ${number}`, type: 'private' },
+    });
+  }
+  await expect(phone.getText(/^3 floors, 192 rooms/)).toBeVisible();
+
+  await phone.getButton(/^Dorm 1,/).hover();
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 5000);
+    await expect(phone.getButton(/^Room 192,/)).toBeInViewport({ timeout: 500 });
+  }).toPass();
 });

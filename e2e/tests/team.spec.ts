@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { PASSWORD } from '../support/hostel';
-import { openHostelSection } from '../support/hostelTab';
+import { openHostelScreen } from '../support/navigation';
 import type { Phone } from '../support/phone';
 
 /** Reads one value of the hand-over sheet. */
@@ -9,14 +9,13 @@ async function readHandover(phone: Phone, label: string): Promise<string> {
   return name!.replace(`${label}, `, '');
 }
 
-test('check 3: a new housekeeper must change the temporary password, and then has no rooms', async ({
+test('acceptance check 3: a new housekeeper must change the temporary password, and then has no rooms', async ({
   hostel,
   openPhone,
-  t,
 }) => {
   await hostel.addRoom(await hostel.addFloor('Ground floor'), 'Dorm 1', ['A1', 'A2', 'B1', 'B2']);
   const managerPhone = await openPhone(hostel.manager);
-  await openHostelSection(managerPhone, t, 'team');
+  await openHostelScreen(managerPhone, 'team');
   await managerPhone.tapButton('Add a housekeeper');
   await managerPhone.fillField('Name', 'Maria Kovač');
   await managerPhone.tapButton('Create login');
@@ -33,11 +32,11 @@ test('check 3: a new housekeeper must change the temporary password, and then ha
   await expect(phone.getText('No rooms assigned yet.')).toBeVisible();
 });
 
-test('deactivation signs the housekeeper out at once', async ({ sample, openPhone, t }) => {
+test('deactivation signs the housekeeper out at once', async ({ sample, openPhone }) => {
   const phone = await openPhone(sample.maria);
   await expect(phone.getText('Dorm 1').first()).toBeVisible();
   const managerPhone = await openPhone(sample.manager);
-  await openHostelSection(managerPhone, t, 'team');
+  await openHostelScreen(managerPhone, 'team');
 
   await managerPhone.tapButton(/^Maria Kovač/);
   await managerPhone.tapButton('Deactivate');
@@ -46,9 +45,9 @@ test('deactivation signs the housekeeper out at once', async ({ sample, openPhon
   await expect(phone.getButton("I'm on the housekeeping team")).toBeVisible();
 });
 
-test('a reset password signs the housekeeper in', async ({ sample, openPhone, t }) => {
+test('a reset password signs the housekeeper in', async ({ sample, openPhone }) => {
   const managerPhone = await openPhone(sample.manager);
-  await openHostelSection(managerPhone, t, 'team');
+  await openHostelScreen(managerPhone, 'team');
   await managerPhone.tapButton(/^Maria Kovač/);
   await managerPhone.tapButton('Reset password');
   await managerPhone.tapButton('Set new password');

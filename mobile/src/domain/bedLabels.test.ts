@@ -61,6 +61,18 @@ test.each([
     ['A', 'C', 'B'],
     ['D', 'E'],
   ],
+  [
+    ['1 upper', '1 lower'],
+    ['2 upper', '2 lower'],
+  ],
+  [
+    ['A1 top', 'A1 bottom'],
+    ['A2 top', 'A2 bottom'],
+  ],
+  [
+    ['1a', '1b'],
+    ['1c', '1d'],
+  ],
   [['Double'], ['Double 2', 'Double 3']],
 ])('the beds added to %j are %j', (existingLabels, expected) => {
   expect(proposeBedLabels(t, existingLabels, 2)).toEqual(expected);

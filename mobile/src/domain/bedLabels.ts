@@ -42,6 +42,12 @@ export function findBedPattern(t: Translate, labels: readonly string[]): BedPatt
   return BED_PATTERNS.find(containsLabels) ?? null;
 }
 
+/** Whether two labels share a number, as "3 upper" and "3 lower" do. */
+function isBunkPair(labels: readonly string[]): boolean {
+  const [firstNumber, secondNumber] = labels.map((label) => /\d+/.exec(label)?.[0]);
+  return firstNumber !== undefined && firstNumber === secondNumber;
+}
+
 /** Returns `count` new labels: the unused ones of the room's pattern, or those after its last. */
 export function proposeBedLabels(
   t: Translate,
@@ -55,13 +61,12 @@ export function proposeBedLabels(
       .filter((label) => !existingKeys.has(getNameKey(label)))
       .slice(0, count);
   }
-  const labels: string[] = [];
-  let label = existingLabels.at(-1) ?? '';
-  while (labels.length < count) {
-    label = getNextName(label, existingLabels);
-    labels.push(label);
+  const labels = [...existingLabels];
+  const stride = isBunkPair(labels.slice(-2)) ? 2 : 1;
+  while (labels.length < existingLabels.length + count) {
+    labels.push(getNextName(labels.at(-stride) ?? '', labels));
   }
-  return labels;
+  return labels.slice(existingLabels.length);
 }
 
 export type BedLabelError = 'empty' | 'tooLong' | 'duplicate';

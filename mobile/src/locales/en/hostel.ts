@@ -14,14 +14,12 @@ export const hostel = {
   buildingHint: 'Add your floors, rooms and beds',
   teamHint: 'Create logins for your housekeepers',
   maintenance: {
-    title: 'Maintenance',
     hint: 'Repairs that your team reports',
     paid: 'Paid plans',
     nothingToFix: 'Nothing to fix',
     ticketCount: { one: '%{count} ticket to fix', other: '%{count} tickets to fix' },
   },
   history: {
-    title: 'History',
     hint: 'Who cleaned which bed, day by day',
     cleanedCount: { one: '%{count} bed cleaned today', other: '%{count} beds cleaned today' },
   },

@@ -16,14 +16,12 @@ export const hostel: Messages['hostel'] = {
   buildingHint: 'Añade plantas, habitaciones y camas',
   teamHint: 'Crea accesos para el personal de limpieza',
   maintenance: {
-    title: 'Mantenimiento',
     hint: 'Las averías que avisa tu equipo',
     paid: 'De pago',
     nothingToFix: 'Nada que reparar',
     ticketCount: { one: '%{count} avería por reparar', other: '%{count} averías por reparar' },
   },
   history: {
-    title: 'Historial',
     hint: 'Quién limpió cada cama, día a día',
     cleanedCount: { one: '%{count} cama limpiada hoy', other: '%{count} camas limpiadas hoy' },
   },

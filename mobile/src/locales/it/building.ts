@@ -21,8 +21,8 @@ export const building: Messages['building'] = {
   steps: {
     title: 'Prossimi passi',
     done: 'Fatto',
-    rooms: { title: 'Aggiungi le camere', hint: 'Una camerata in un solo modulo' },
-    team: { title: 'Aggiungi il team', hint: 'Non serve un indirizzo e-mail' },
+    rooms: { title: 'Aggiungi le camere', hint: 'Un modulo per camerata' },
+    team: { title: 'Aggiungi il team', hint: "L'e-mail non serve" },
     assign: { title: 'Assegna i letti di oggi', hint: 'E guardali diventare verdi' },
   },
   floor: {
@@ -63,7 +63,7 @@ export const building: Messages['building'] = {
     labelOfBed: 'Nome del letto %{number}',
     add: 'Aggiungi letti',
     addCount: { one: 'Aggiungi %{count} letto', other: 'Aggiungi %{count} letti' },
-    editHint: 'Tocca un letto per rinominarlo o eliminarlo.',
+    editHint: 'Tocca un letto per modificarlo.',
     none: 'Ancora nessun letto. Aggiungine per poter assegnare la camera.',
     named: 'Letto %{label}',
     label: 'Nome del letto',

@@ -16,14 +16,12 @@ export const hostel: Messages['hostel'] = {
   buildingHint: 'Aggiungi piani, camere e letti',
   teamHint: 'Crea gli accessi per il personale ai piani',
   maintenance: {
-    title: 'Manutenzione',
     hint: 'I guasti segnalati dal team',
     paid: 'A pagamento',
     nothingToFix: 'Niente da riparare',
     ticketCount: { one: '%{count} guasto da riparare', other: '%{count} guasti da riparare' },
   },
   history: {
-    title: 'Storico',
     hint: 'Chi ha pulito ogni letto, giorno per giorno',
     cleanedCount: { one: '%{count} letto pulito oggi', other: '%{count} letti puliti oggi' },
   },

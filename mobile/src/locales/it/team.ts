@@ -2,7 +2,7 @@ import type { Messages } from '../types';
 
 export const team: Messages['team'] = {
   title: 'Team',
-  housekeeperCount: { one: '%{count} persona ai piani', other: '%{count} persone ai piani' },
+  housekeeperCount: { one: '%{count} addetto', other: '%{count} addetti' },
   managerCount: { one: '%{count} responsabile', other: '%{count} responsabili' },
   groups: {
     housekeepers: 'Personale ai piani',

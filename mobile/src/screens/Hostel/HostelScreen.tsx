@@ -60,7 +60,7 @@ export function HostelScreen() {
           <MaintenanceRow />
           <ListRow
             leading={<IconCircle icon="time-outline" />}
-            title={t('hostel.history.title')}
+            title={t('history.title')}
             subtitle={
               cleanedCount > 0
                 ? t('hostel.history.cleanedCount', { count: cleanedCount })

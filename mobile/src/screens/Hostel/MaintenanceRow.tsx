@@ -16,7 +16,7 @@ export function MaintenanceRow() {
   const navigation = useNavigation();
   const isPaidPlan = useIsPaidPlan();
   const ticketCount = useOpenTicketCount();
-  const title = t('hostel.maintenance.title');
+  const title = t('maintenance.title');
   const subtitle = describeTickets(t, ticketCount);
   const paidMark = !isPaidPlan && {
     trailing: <Tag tone="primary" icon="lock-closed" label={t('common.plans.pro')} />,

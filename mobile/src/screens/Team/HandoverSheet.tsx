@@ -8,6 +8,9 @@ import { createTranslate, useTranslation, type Translate } from '../../locales';
 import { createStyles, radius, spacing } from '../../theme';
 import { getLogin } from './login';
 
+/** A longer value would wrap in the title variant on a small phone. */
+const MAX_TITLE_LENGTH = 14;
+
 /** A login with its temporary password, which the server never returns. */
 export type Handover = { user: User; password: string };
 
@@ -76,7 +79,7 @@ export function HandoverSheet({ onAddAnother, onClose, ...handover }: Props) {
               <AppText variant="secondary" color="textSecondary">
                 {label}
               </AppText>
-              <AppText variant="title" selectable>
+              <AppText variant={value.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} selectable>
                 {value}
               </AppText>
             </View>

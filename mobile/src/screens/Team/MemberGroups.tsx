@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { User } from '../../api/types';
-import { Avatar, EmptyState, Group, Icon, ListRow, Tag } from '../../components/ui';
+import { Avatar, EmptyState, Group, ListRow, Tag } from '../../components/ui';
 import { compareNames } from '../../domain/naturalOrder';
 import { useAccount } from '../../hooks/useAccount';
 import { useTranslation } from '../../locales';
@@ -73,12 +73,7 @@ function MemberRow({ user, onPress }: { user: User; onPress: () => void }) {
       title={title}
       titleColor={user.active ? 'text' : 'textSecondary'}
       subtitle={getLogin(user)}
-      trailing={
-        <View style={styles.trailing}>
-          {status && <Tag label={status} tone="warning" />}
-          <Icon name="chevron-forward" size={18} color="textSecondary" />
-        </View>
-      }
+      trailing={status ? <Tag label={status} tone="warning" /> : undefined}
       onPress={onPress}
     />
   );
@@ -86,5 +81,4 @@ function MemberRow({ user, onPress }: { user: User; onPress: () => void }) {
 
 const styles = StyleSheet.create({
   groups: { gap: spacing.lg, paddingTop: spacing.xxs },
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
 });
