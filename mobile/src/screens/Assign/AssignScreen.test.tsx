@@ -7,6 +7,8 @@ import { fillFields, pressControl } from '../../testing/interactions';
 import { renderToday } from '../../testing/managerScreens';
 import { stubApi } from '../../testing/stubApi';
 
+jest.useFakeTimers();
+
 const MARIA = buildPerson();
 const TOM = buildPerson({ id: 'tom', displayName: 'Tom' });
 const HELD_BY_MARIA = { assignments: [buildAssignment({ instructions: 'Change curtains' })] };

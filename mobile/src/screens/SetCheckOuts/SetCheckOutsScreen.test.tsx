@@ -8,6 +8,8 @@ import { pressControl } from '../../testing/interactions';
 import { renderToday } from '../../testing/managerScreens';
 import { getQueuedBedChanges } from '../../testing/stores';
 
+jest.useFakeTimers();
+
 const WRITTEN_AT = '2020-01-10T07:00:00Z';
 const STAY_OVER = { state: 'stayOver' } as const;
 const CLEANED = { cleanStatus: 'clean', cleanedById: 'maria', writtenAt: WRITTEN_AT } as const;

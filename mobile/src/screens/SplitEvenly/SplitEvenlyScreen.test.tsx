@@ -8,6 +8,8 @@ import { pressControl } from '../../testing/interactions';
 import { renderToday } from '../../testing/managerScreens';
 import { errorReply, stubApi, type StubRequest } from '../../testing/stubApi';
 
+jest.useFakeTimers();
+
 const BOARD = buildBoard({
   people: [buildPerson({ id: 'maria' }), buildPerson({ id: 'tom', displayName: 'Tom' })],
   rooms: [buildRoom(), buildRoom({ id: 'room-2', name: 'Dorm 2' })],

@@ -9,6 +9,8 @@ import { renderToday } from '../../testing/managerScreens';
 import { getQueuedBedChanges } from '../../testing/stores';
 import { stubApi } from '../../testing/stubApi';
 
+jest.useFakeTimers();
+
 const CLEAN = { cleanStatus: 'clean' } as const;
 const MIXED_BEDS = buildBeds({
   A1: CLEAN,

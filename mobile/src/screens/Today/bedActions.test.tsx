@@ -9,6 +9,8 @@ import { renderToday } from '../../testing/managerScreens';
 import { getQueuedBedChanges } from '../../testing/stores';
 import { stubApi } from '../../testing/stubApi';
 
+jest.useFakeTimers();
+
 const CLEANED = {
   cleanStatus: 'clean',
   cleanedById: 'housekeeper-1',

@@ -10,6 +10,8 @@ jest.mock('../../components/RoomCard', () => ({
   RoomCard: jest.fn(jest.requireActual('../../components/RoomCard').RoomCard),
 }));
 
+jest.useFakeTimers();
+
 const board = buildLargeBoard(1020);
 
 /** Returns the name of the room of each card render that `action` causes. */
@@ -24,9 +26,6 @@ async function renderSettledBoard(bedCount = 1020): Promise<void> {
   renderToday(buildLargeBoard(bedCount));
   await act(() => jest.advanceTimersByTimeAsync(1000));
 }
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 test.each(['All', 'To do 1020'])('a tap renders one card under the filter "%s"', async (filter) => {
   await renderSettledBoard();
