@@ -59,6 +59,13 @@ export function PhotoField({ report, onChange }: Props) {
   return (
     <View style={styles.field}>
       <AppText variant="label">{t('reports.photo.label')}</AppText>
+      {refusedSource && (
+        <Notice
+          tone="warning"
+          icon="lock-closed-outline"
+          message={t(`reports.photo.${refusedSource}Unavailable`)}
+        />
+      )}
       {photoUri ? (
         <View>
           <Image
@@ -96,18 +103,11 @@ export function PhotoField({ report, onChange }: Props) {
         />
       )}
       {refusedSource && (
-        <>
-          <Notice
-            tone="warning"
-            icon="lock-closed-outline"
-            message={t(`reports.photo.${refusedSource}Unavailable`)}
-          />
-          <Button
-            variant="plain"
-            label={t('reports.photo.openSettings')}
-            onPress={() => Linking.openSettings()}
-          />
-        </>
+        <Button
+          variant="plain"
+          label={t('reports.photo.openSettings')}
+          onPress={() => Linking.openSettings()}
+        />
       )}
       {isCameraOpen && (
         <CameraModal

@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: sizes.row,
     paddingLeft: spacing.sm,
-    paddingRight: spacing.xxs,
+    paddingRight: spacing.xs,
     paddingVertical: spacing.xxs,
     borderRadius: radius.field,
   },

@@ -3,28 +3,12 @@ import { screen } from '@testing-library/react-native';
 import type { RoomRequest } from '../../api/requests';
 import { addRoomRequest } from '../../stores/writeActions';
 import { useWriteQueueStore } from '../../stores/writeQueueStore';
-import { buildPerson, buildRoom } from '../../testing/builders';
+import { buildRoom } from '../../testing/builders';
 import { getQueuedWrites, seedHousekeeper } from '../../testing/housekeeper';
+import { buildRoomRequest } from '../../testing/messageBuilders';
 import { renderWithProviders } from '../../testing/renderWithProviders';
 import { stubApi } from '../../testing/stubApi';
 import { MyRequests } from './MyRequests';
-
-function buildRequest(overrides: Partial<RoomRequest> = {}): RoomRequest {
-  return {
-    id: 'request-1',
-    idempotencyKey: 'key-1',
-    housekeeper: buildPerson(),
-    occurredAt: '2027-01-10T10:00:00Z',
-    message: null,
-    photoUrl: null,
-    status: 'pending',
-    resolvedBy: null,
-    resolvedAt: null,
-    approvedRoom: null,
-    rejectReason: null,
-    ...overrides,
-  };
-}
 
 function renderRequests(requests: { pending?: RoomRequest[]; answered?: RoomRequest[] }) {
   stubApi({ 'GET /requests': { pending: [], answered: [], ...requests } });
@@ -37,22 +21,28 @@ beforeEach(() => seedHousekeeper());
 
 it('names the room of an approved request', async () => {
   const approvedRoom = buildRoom({ name: 'Room 5' });
-  renderRequests({ answered: [buildRequest({ status: 'approved', resolvedAt, approvedRoom })] });
+  renderRequests({
+    answered: [buildRoomRequest({ status: 'approved', resolvedAt, approvedRoom })],
+  });
 
   expect(await screen.findByText('Approved: Room 5')).toBeOnTheScreen();
 });
 
 it('shows the reason of a rejection', async () => {
   const rejectReason = 'Take your break';
-  renderRequests({ answered: [buildRequest({ status: 'rejected', resolvedAt, rejectReason })] });
+  renderRequests({
+    answered: [buildRoomRequest({ status: 'rejected', resolvedAt, rejectReason })],
+  });
 
   expect(await screen.findByText('Reason: Take your break')).toBeOnTheScreen();
 });
 
 it('leaves out the answers of earlier days', async () => {
   renderRequests({
-    pending: [buildRequest()],
-    answered: [buildRequest({ id: 'old', status: 'rejected', resolvedAt: '2027-01-09T15:00:00Z' })],
+    pending: [buildRoomRequest()],
+    answered: [
+      buildRoomRequest({ id: 'old', status: 'rejected', resolvedAt: '2027-01-09T15:00:00Z' }),
+    ],
   });
 
   await screen.findByText('Waiting for an answer');
@@ -61,7 +51,7 @@ it('leaves out the answers of earlier days', async () => {
 
 it('lists a request once while it is both queued and saved', async () => {
   addRoomRequest({ message: 'One more' });
-  renderRequests({ pending: [buildRequest({ idempotencyKey: getQueuedWrites()[0]?.id })] });
+  renderRequests({ pending: [buildRoomRequest({ idempotencyKey: getQueuedWrites()[0]?.id })] });
 
   await screen.findByText('Waiting for an answer');
   expect(screen.queryByText('Pending sync')).toBeNull();
@@ -71,7 +61,7 @@ it('offers to retry a draft', async () => {
   addRoomRequest({ message: 'One more' }, 'photo-1');
   const writes = getQueuedWrites().map((write) => ({ ...write, status: 'draft' as const }));
   useWriteQueueStore.setState({ writes });
-  renderRequests({ pending: [buildRequest()] });
+  renderRequests({ pending: [buildRoomRequest()] });
 
   await screen.findByText('Waiting for an answer');
   expect(screen.getByRole('button', { name: 'Upload failed – retry' })).toBeOnTheScreen();
