@@ -1,6 +1,7 @@
 import { findBeds, groupAllBeds, type BedGroup } from './bedGroups';
 import type { BedView, RoomView } from './boardView';
 import { isReady, isToDo } from './progress';
+import { normalizeSearchText } from './searchText';
 import { isUnassignedWork } from './workload';
 
 export const BOARD_FILTERS = ['all', 'toDo', 'unassigned', 'ready'] as const;
@@ -21,24 +22,18 @@ export interface BoardCriteria {
   pinnedBedIds: ReadonlySet<string>;
 }
 
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
-
-function normalizeText(text: string): string {
-  return text.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase().replace(/\s+/g, ' ');
-}
-
 /** `query` matches a room name, a bed label or both ("dorm 2 a1"), ignoring case and accents. */
 export function filterBoard(
   rooms: readonly RoomView[],
   { filter, query, pinnedBedIds }: BoardCriteria,
 ): BedGroup[] {
-  const searchText = normalizeText(query).trim();
+  const searchText = normalizeSearchText(query).replace(/\s+/g, ' ');
   if (filter === 'all' && searchText === '') return groupAllBeds(rooms);
 
   return findBeds(
     rooms,
     (bed, room) =>
       (FILTER_PREDICATES[filter](bed) || pinnedBedIds.has(bed.id)) &&
-      (searchText === '' || normalizeText(`${room.name} ${bed.label}`).includes(searchText)),
+      (searchText === '' || normalizeSearchText(`${room.name} ${bed.label}`).includes(searchText)),
   );
 }

@@ -40,6 +40,9 @@ function ActionTile({ label, icon, tone, count, isSelected, disabled, onPress }:
   const color = isSelected ? 'onPrimary' : foreground;
   const restingFill = isSelected === undefined ? background : controlFill;
   const backgroundColor = colors[isSelected ? foreground : restingFill];
+  // In the dark theme the neutral fill is also the color of the floating bar.
+  const borderColor =
+    tone === 'neutral' && isSelected === undefined ? colors.border : 'transparent';
 
   return (
     <PressableScale
@@ -48,7 +51,7 @@ function ActionTile({ label, icon, tone, count, isSelected, disabled, onPress }:
       aria-checked={isSelected}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.tile, { backgroundColor }, disabled && styles.disabled]}
+      style={[styles.tile, { backgroundColor, borderColor }, disabled && styles.disabled]}
     >
       <View style={styles.iconRow}>
         <Icon name={icon} size={18} color={color} />
@@ -73,7 +76,7 @@ const styles = StyleSheet.create({
     gap: 2,
     minHeight: sizes.control,
     paddingVertical: spacing.xs,
-    paddingHorizontal: 2,
+    borderWidth: 1,
     borderRadius: radius.field,
   },
   iconRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs, minHeight: 22 },

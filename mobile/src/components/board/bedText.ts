@@ -33,7 +33,8 @@ function describeGroup(t: Translate, group: BedGroup): string {
 
 /** "Dorm 2, C1 and C2 in Dorm 7" */
 export function describeBeds(t: Translate, groups: readonly BedGroup[]): string {
-  const parts = groups.slice(0, MAX_NAMED_ROOMS).map((group) => describeGroup(t, group));
+  const wholeRoomsFirst = [...groups.filter(isWholeRoom), ...groups.filter((g) => !isWholeRoom(g))];
+  const parts = wholeRoomsFirst.slice(0, MAX_NAMED_ROOMS).map((group) => describeGroup(t, group));
   const count = groups.length - parts.length;
   return count > 0
     ? formatList(t, [...parts, t('today.beds.moreRooms', { count })])

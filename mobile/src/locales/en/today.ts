@@ -2,6 +2,7 @@ export const today = {
   title: 'Today',
   select: 'Select beds',
   searchPlaceholder: 'Room or bed',
+  stale: 'Not up to date',
   earlierDay: 'This is an earlier day. Connect to see today and make changes.',
   noRooms: {
     title: 'No rooms yet',

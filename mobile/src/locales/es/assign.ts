@@ -52,7 +52,7 @@ export const assign: Messages['assign'] = {
     hint: 'Marca quién está de turno. Toca una habitación para moverla.',
     chooseShift: 'Marca quién está de turno',
     offShift: 'Fuera de turno',
-    held: 'ya asignadas: %{count}',
+    held: 'Ya asignadas: %{count}',
     moveRoom: 'Mover %{room}',
     moveTo: {
       one: '¿Quién se encarga de esta cama?',

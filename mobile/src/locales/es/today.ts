@@ -4,6 +4,7 @@ export const today: Messages['today'] = {
   title: 'Hoy',
   select: 'Seleccionar camas',
   searchPlaceholder: 'Habitación o cama',
+  stale: 'Sin actualizar',
   earlierDay: 'Este es un día anterior. Conéctate para ver el de hoy y hacer cambios.',
   noRooms: {
     title: 'Aún no hay habitaciones',

@@ -52,7 +52,7 @@ export const assign: Messages['assign'] = {
     hint: 'Spunta chi è di turno. Tocca una camera per spostarla.',
     chooseShift: 'Spunta chi è di turno',
     offShift: 'Non di turno',
-    held: 'già assegnati: %{count}',
+    held: 'Già assegnati: %{count}',
     moveRoom: 'Sposta %{room}',
     moveTo: {
       one: 'Chi prende questo letto?',

@@ -4,6 +4,7 @@ export const today: Messages['today'] = {
   title: 'Oggi',
   select: 'Seleziona letti',
   searchPlaceholder: 'Camera o letto',
+  stale: 'Non aggiornato',
   earlierDay: 'Questo è un giorno passato. Connettiti per vedere oggi e fare modifiche.',
   noRooms: {
     title: 'Ancora nessuna camera',

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AssignSheet } from '../../components/board/AssignSheet';
-import { BoardNotice } from '../../components/board/BoardNotice';
 import { BoardRoomCard, getSelectionProps } from '../../components/board/BoardRoomCard';
+import { EarlierDayNotice } from '../../components/board/EarlierDayNotice';
 import { NoTeamState } from '../../components/board/NoTeamState';
 import { RoomList } from '../../components/board/RoomList';
 import { ScreenFooter } from '../../components/board/ScreenFooter';
@@ -39,7 +39,7 @@ export function AssignBoard({ view }: { view: BoardView }) {
 
   const header = (
     <View style={styles.listHeader}>
-      <BoardNotice />
+      <EarlierDayNotice />
       {unassignedCount > 0 && !isEarlierDay && (
         <Group>
           <ListRow

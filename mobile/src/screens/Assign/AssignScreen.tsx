@@ -1,29 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { BoardGate } from '../../components/board/BoardGate';
-import { ScreenHeader } from '../../components/ui';
+import { BoardTaskScreen } from '../../components/board/BoardTaskScreen';
 import { useTranslation } from '../../locales';
 import { AssignBoard } from './AssignBoard';
 
 export function AssignScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const header = (
-    <ScreenHeader
-      title={t('assign.title')}
-      subtitle={t('today.selection.hint')}
-      onBack={navigation.goBack}
-    />
-  );
-
   return (
-    <BoardGate header={header}>
-      {(view) => (
-        <>
-          {header}
-          <AssignBoard key={view.date} view={view} />
-        </>
-      )}
-    </BoardGate>
+    <BoardTaskScreen title={t('assign.title')} hint={t('today.selection.hint')}>
+      {(view) => <AssignBoard view={view} />}
+    </BoardTaskScreen>
   );
 }

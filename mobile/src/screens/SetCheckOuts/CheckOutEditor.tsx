@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Bed } from '../../api/types';
 import { AlreadyCleanSheet } from '../../components/board/AlreadyCleanSheet';
-import { BoardNotice } from '../../components/board/BoardNotice';
+import { EarlierDayNotice } from '../../components/board/EarlierDayNotice';
 import { RoomList } from '../../components/board/RoomList';
 import { ScreenFooter } from '../../components/board/ScreenFooter';
 import { Button, ConfirmSheet } from '../../components/ui';
@@ -64,7 +64,7 @@ export function CheckOutEditor({ view }: { view: BoardView }) {
   return (
     <>
       <View style={styles.tools}>
-        <BoardNotice />
+        <EarlierDayNotice />
         <ToolPicker tool={tool} counts={counts} onChange={setTool} />
       </View>
       <RoomList

@@ -3,8 +3,8 @@ import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BedMenuSheet } from '../../components/board/BedMenuSheet';
-import { BoardNotice } from '../../components/board/BoardNotice';
 import { BoardRoomCard, getSelectionProps } from '../../components/board/BoardRoomCard';
+import { EarlierDayNotice } from '../../components/board/EarlierDayNotice';
 import { RoomList } from '../../components/board/RoomList';
 import { IconButton, ScreenHeader } from '../../components/ui';
 import { findBedsById, getBeds, type BedGroup } from '../../domain/bedGroups';
@@ -145,7 +145,7 @@ export function TodayBoard({ view }: { view: BoardView }) {
         onRefresh={refresh}
         header={
           <View style={styles.listHeader}>
-            <BoardNotice />
+            <EarlierDayNotice />
             {!isSearching && (
               <SummaryCard view={view} isReadOnly={isEarlierDay} isSelecting={isSelecting} />
             )}

@@ -15,9 +15,10 @@ const DATE_PATTERN = 'EEE\u00a0d\u00a0MMM';
 export function TodayHeader({ children }: PropsWithChildren) {
   const { t, formatPattern } = useTranslation();
   const { hostel } = useAccount();
-  const { view } = useBoard();
+  const { view, isStale } = useBoard();
   const subtitleParts = [
-    hostel.name.length <= MAX_HOSTEL_NAME_LENGTH && hostel.name,
+    // A notice in the list would move the beds under the finger whenever the connection drops.
+    isStale ? t('today.stale') : hostel.name.length <= MAX_HOSTEL_NAME_LENGTH && hostel.name,
     view && formatPattern(view.date, DATE_PATTERN),
   ];
 
