@@ -1,6 +1,5 @@
 export const roomDetail = {
   title: 'Room',
-  types: { dorm: 'Dorm', private: 'Private room' },
   showAllBeds: 'Show all %{total} beds',
   assign: 'Assign',
   reassign: 'Reassign',

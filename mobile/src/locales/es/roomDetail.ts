@@ -2,7 +2,6 @@ import type { Messages } from '../types';
 
 export const roomDetail: Messages['roomDetail'] = {
   title: 'Habitación',
-  types: { dorm: 'Dormitorio', private: 'Habitación privada' },
   showAllBeds: 'Ver las %{total} camas',
   assign: 'Asignar',
   reassign: 'Reasignar',

@@ -2,7 +2,6 @@ import type { Messages } from '../types';
 
 export const roomDetail: Messages['roomDetail'] = {
   title: 'Camera',
-  types: { dorm: 'Dormitorio', private: 'Camera privata' },
   showAllBeds: 'Mostra tutti i %{total} letti',
   assign: 'Assegna',
   reassign: 'Riassegna',
