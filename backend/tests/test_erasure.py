@@ -1,14 +1,13 @@
 """These tests read every table and every media file, so they also cover tables added later."""
 
 from datetime import timedelta
-from io import BytesIO
 from uuid import UUID
 
 import pytest
-from PIL import Image
 from sqlalchemy import select
 
 from tests.support.hostel import SampleHostel
+from tests.support.images import upload_image
 from tests.support.plans import set_plan
 from topsheet.extensions import db
 from topsheet.models import Base
@@ -38,19 +37,12 @@ def populate_hostel(hostel, name=MARKER):
     hostel.assign(housekeeper, room)
     housekeeper.clean_beds(room.bed_ids[:2])
     note = {"roomId": room.id, "text": name, "maintenance": True}
-    housekeeper.post("/notes", {**note, "photoUrl": upload_photo(housekeeper)})
+    housekeeper.post("/notes", {**note, "photoUrl": upload_image(housekeeper)})
     housekeeper.post("/extra-time", {"roomId": room.id, "minutes": 10, "reason": name})
-    housekeeper.post("/requests", {"message": name, "photoUrl": upload_photo(housekeeper)})
+    housekeeper.post("/requests", {"message": name, "photoUrl": upload_image(housekeeper)})
     hostel.request_sign_in(name, "wrong password")
     send_password_reset_code(hostel.manager.session["user"]["email"])
     return housekeeper
-
-
-def upload_photo(client):
-    photo = BytesIO()
-    Image.new("RGB", (8, 8)).save(photo, "JPEG")
-    photo.seek(0)
-    return client.post("/media", data={"file": (photo, "photo.jpg")})["url"]
 
 
 def load_everything(app, config):
@@ -153,7 +145,7 @@ def test_housekeeper_erasure_leaves_no_name_or_text(app, config, hostel):
 
 
 def test_housekeeper_erasure_leaves_no_credential_failure_or_photo(app, config, hostel):
-    upload_photo(hostel.manager)
+    upload_image(hostel.manager)
     entries_before = load_everything(app, config)
 
     erase_housekeeper(hostel, populate_hostel(hostel))
@@ -165,7 +157,7 @@ def test_housekeeper_erasure_leaves_no_credential_failure_or_photo(app, config, 
 
 def test_housekeeper_erasure_changes_nothing_of_a_colleague(hostel, colleague):
     housekeeper = populate_hostel(hostel)
-    colleague.post("/requests", {"message": "Done early", "photoUrl": upload_photo(colleague)})
+    colleague.post("/requests", {"message": "Done early", "photoUrl": upload_image(colleague)})
     requests_before = colleague.get("/requests")
 
     erase_housekeeper(hostel, housekeeper)

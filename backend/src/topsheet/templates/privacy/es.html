@@ -20,7 +20,7 @@
 <section>
   <h2>Cómo pedir que se borre</h2>
   <p><strong>Los responsables</strong> piden eliminar el hostel en Ajustes. A los {{ erasure_days }} días se borran todos sus datos y fotos. Hasta entonces, cualquier responsable puede cancelarlo.</p>
-  <p><strong>El personal de limpieza</strong> pide eliminar sus propios datos en Ajustes. El acceso termina al instante, y tu nombre, tus fotos y todo lo que escribiste se borran en un día como máximo. Los recuentos de limpieza y las incidencias de mantenimiento se conservan, sin tu nombre.</p>
+  <p><strong>El personal de limpieza</strong> pide eliminar sus propios datos en Ajustes. El acceso termina al instante, y tu nombre, tus fotos y todo lo que escribiste se borran en un día como máximo. Los recuentos de limpieza y las averías se conservan, sin tu nombre.</p>
   <p>Las copias de seguridad se guardan 14 días como máximo, así que el borrado se completa en 30 días.</p>
 </section>
 <section>
