@@ -4,12 +4,13 @@ import { recordPushes } from '../support/push';
 import { answerRoomRequest, sendRoomRequest } from '../support/requests';
 
 test('acceptance check 8: a request with a photo reaches the manager, with a push', async ({
+  hostel,
   openPhone,
-  sample,
 }) => {
-  const managerPhone = await openPhone(sample.manager);
+  await hostel.addRoom(await hostel.addFloor('Ground floor'), 'Room 5');
+  const managerPhone = await openPhone(hostel.manager);
   const pushes = recordPushes(managerPhone);
-  const mariaPhone = await openPhone(sample.maria);
+  const mariaPhone = await openPhone(await hostel.addHousekeeper());
 
   await mariaPhone.tapButton('Ask for an extra room');
   await mariaPhone.fillField('Message (optional)', 'I can take one more');

@@ -4,7 +4,7 @@ export const inbox: Messages['inbox'] = {
   unreadCount: { one: '%{count} da leggere', other: '%{count} da leggere' },
   allRead: 'Hai letto tutto',
   unread: 'Da leggere',
-  markAllRead: 'Segna tutti letti',
+  markAllRead: 'Segna come visti',
   today: 'Oggi',
   yesterday: 'Ieri',
   empty: {
