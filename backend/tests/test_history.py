@@ -59,6 +59,15 @@ def test_bed_cleaned_again_counts_once(manager, housekeeper, assigned_room):
     assert get_cleaned_beds(manager) == {"Maria": ["A1"]}
 
 
+def test_clean_again_keeps_who_cleaned_the_bed_first(manager, housekeeper, assigned_room):
+    housekeeper.clean_beds(assigned_room.bed_ids[:1])
+
+    manager.write_bed(assigned_room.bed_ids[0], cleanStatus="pending")
+    manager.clean_beds(assigned_room.bed_ids[:1])
+
+    assert get_cleaned_beds(manager) == {"Maria": ["A1"], "Elena": ["A1"]}
+
+
 def test_later_change_of_state_keeps_the_cleaning(manager, housekeeper, assigned_room):
     housekeeper.clean_beds(assigned_room.bed_ids[:1])
 

@@ -44,10 +44,10 @@ def count_cleanings(hostel: Hostel, first_day: date, last_day: date) -> dict[dat
 
 
 def _select_cleaning_events(hostel: Hostel, first_day: date, last_day: date) -> Subquery:
-    """A cleaning counts if it is the day's last write to its bed's clean status.
+    """A cleaning counts if it is its author's last write of the day to the bed's clean status.
 
-    So an undo or "Already clean" cancels it. An expired write, which arrived after its day had
-    ended, counts for that day.
+    So an undo cancels it, and a manager's "Clean again" does not hide who cleaned the bed first.
+    An expired write, which arrived after its day had ended, counts for that day.
     """
     last_events = (
         select(
@@ -63,10 +63,11 @@ def _select_cleaning_events(hostel: Hostel, first_day: date, last_day: date) -> 
             BedEvent.outcome.in_([WriteOutcome.APPLIED, WriteOutcome.EXPIRED]),
             or_(BedEvent.clean_status.is_not(None), BedEvent.is_unused),
         )
-        .ext(distinct_on(BedEvent.bed_id, BedEvent.board_date))
+        .ext(distinct_on(BedEvent.bed_id, BedEvent.board_date, BedEvent.author_id))
         .order_by(
             BedEvent.bed_id,
             BedEvent.board_date,
+            BedEvent.author_id,
             BedEvent.occurred_at.desc(),
             BedEvent.created_at.desc(),
         )
