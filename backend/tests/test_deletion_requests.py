@@ -75,3 +75,29 @@ def test_manager_cannot_reactivate_the_login(hostel, manager, housekeeper):
     error = manager.get_error("PATCH", f"/users/{housekeeper.id}", {"active": True})
 
     assert error == (404, "not_found")
+
+
+def request_deletion_as_operator(app, hostel, *options):
+    arguments = ["hostels", "request-deletion", hostel.code, "--yes", *options]
+    return app.test_cli_runner().invoke(args=arguments)
+
+
+def test_operator_requests_the_deletion_of_a_hostel(app, hostel):
+    result = request_deletion_as_operator(app, hostel)
+
+    assert result.output == "Casa Azul is erased on 2027-03-24.\n"
+    assert hostel.manager.get("/me")["hostel"]["erasesAt"].startswith("2027-03-24")
+
+
+def test_operator_requests_the_deletion_of_a_deactivated_housekeeper(app, hostel, housekeeper):
+    hostel.manager.patch(f"/users/{housekeeper.id}", {"active": False})
+
+    request_deletion_as_operator(app, hostel, "--username", "Maria.K")
+
+    assert housekeeper.get_error("GET", "/me") == (401, "account_erased")
+
+
+def test_operator_request_for_an_unknown_username_marks_nothing(app, hostel):
+    result = request_deletion_as_operator(app, hostel, "--username", "nobody")
+
+    assert (result.exit_code, hostel.manager.get("/me")["hostel"]["erasesAt"]) == (2, None)

@@ -25,6 +25,6 @@
 </section>
 <section>
   <h2>Questions</h2>
-  <p>For questions, a copy of your data, or deletion when you cannot sign in, write to <a href="mailto:{{ contact_email }}">{{ contact_email }}</a>.</p>
+  <p>For questions, or for deletion when you cannot sign in, write to <a href="mailto:{{ contact_email }}">{{ contact_email }}</a>.</p>
 </section>
 {% endblock %}

@@ -25,6 +25,6 @@
 </section>
 <section>
   <h2>Preguntas</h2>
-  <p>Si tienes preguntas, quieres una copia de tus datos o necesitas borrarlos y no puedes iniciar sesión, escribe a <a href="mailto:{{ contact_email }}">{{ contact_email }}</a>.</p>
+  <p>Si tienes preguntas, o necesitas borrar tus datos y no puedes iniciar sesión, escribe a <a href="mailto:{{ contact_email }}">{{ contact_email }}</a>.</p>
 </section>
 {% endblock %}

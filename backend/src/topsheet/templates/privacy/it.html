@@ -25,6 +25,6 @@
 </section>
 <section>
   <h2>Domande</h2>
-  <p>Per domande, per una copia dei tuoi dati o per cancellarli se non riesci ad accedere, scrivi a <a href="mailto:{{ contact_email }}">{{ contact_email }}</a>.</p>
+  <p>Per domande, o per cancellare i tuoi dati se non riesci ad accedere, scrivi a <a href="mailto:{{ contact_email }}">{{ contact_email }}</a>.</p>
 </section>
 {% endblock %}
