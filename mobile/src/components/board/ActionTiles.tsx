@@ -4,6 +4,8 @@ import { radius, sizes, spacing, tones, useColors, type Tone } from '../../theme
 import { AppText, Icon, PressableScale, useControlFill, type IconName } from '../ui';
 
 const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
+/** Wraps a two-word label before it reaches the edges of a wide tile. */
+const MAX_LABEL_WIDTH = 72;
 
 export interface TileAction {
   label: string;
@@ -34,6 +36,7 @@ export function ActionTiles({ actions }: { actions: readonly TileAction[] }) {
 }
 
 function ActionTile({ label, icon, tone, count, isSelected, disabled, onPress }: TileAction) {
+  const { fontScale } = useWindowDimensions();
   const colors = useColors();
   const controlFill = useControlFill();
   const { foreground, background } = tones[tone];
@@ -61,7 +64,13 @@ function ActionTile({ label, icon, tone, count, isSelected, disabled, onPress }:
           </AppText>
         )}
       </View>
-      <AppText variant="caption" color={color} align="center" maxFontSizeMultiplier={1.4}>
+      <AppText
+        variant="caption"
+        color={color}
+        align="center"
+        maxFontSizeMultiplier={1.4}
+        style={{ maxWidth: MAX_LABEL_WIDTH * Math.max(fontScale, 1) }}
+      >
         {label.replace('check-', 'check\u2011')}
       </AppText>
     </PressableScale>

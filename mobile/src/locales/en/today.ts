@@ -95,7 +95,7 @@ export const today = {
       one: '%{count} selected',
       other: '%{count} selected',
     },
-    hint: 'Tap beds, or a room for all its beds',
+    hint: 'Tap beds or whole rooms',
     all: 'Select all',
     none: 'Clear',
     floor: '%{action}: %{floor}',
@@ -121,8 +121,8 @@ export const today = {
     cleaned: '%{label} was cleaned today, so it stays clean.',
     discardTitle: 'Leave without saving?',
     discardMessage: {
-      one: 'You marked %{count} bed. That mark will be lost.',
-      other: 'You marked %{count} beds. Those marks will be lost.',
+      one: 'Your mark on %{count} bed will be lost.',
+      other: 'Your marks on %{count} beds will be lost.',
     },
   },
 };

@@ -96,7 +96,7 @@ export const today: Messages['today'] = {
       one: '%{count} elegida',
       other: '%{count} elegidas',
     },
-    hint: 'Toca camas, o una habitación para todas sus camas',
+    hint: 'Toca camas o habitaciones enteras',
     all: 'Elegir todas',
     none: 'Quitar',
     floor: '%{action}: %{floor}',

@@ -96,7 +96,7 @@ export const today: Messages['today'] = {
       one: '%{count} selezionato',
       other: '%{count} selezionati',
     },
-    hint: 'Tocca i letti, o una camera per tutti i suoi letti',
+    hint: 'Tocca letti o camere intere',
     all: 'Seleziona tutti',
     none: 'Deseleziona',
     floor: '%{action}: %{floor}',
