@@ -9,10 +9,8 @@ export function useFloatingBarOffset(): number {
   return Math.max(useSafeAreaInsets().bottom, spacing.md);
 }
 
-/** Returns the bottom padding that keeps content clear of the offline pill and any tab bar. */
+/** Returns the bottom padding that keeps content clear of the home indicator and any tab bar. */
 export function useBottomSpace(): number {
   const isInTab = use(BottomTabBarHeightContext) !== undefined;
-  return (
-    useFloatingBarOffset() + sizes.chip + spacing.xs + (isInTab ? sizes.tabBar + spacing.sm : 0)
-  );
+  return useFloatingBarOffset() + (isInTab ? sizes.tabBar + spacing.sm : 0);
 }

@@ -3,6 +3,8 @@ export const spacing = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 20, xl: 24, xxl: 32 
 export const radius = { tile: 12, field: 14, card: 20, sheet: 28, pill: 999 } as const;
 
 export const sizes = {
+  /** Kept free above every header, so that a sync pill covers nothing and moves nothing. */
+  statusStrip: 18,
   chip: 36,
   touchTarget: 44,
   /** Buttons, fields and every target on a housekeeper's screen. */

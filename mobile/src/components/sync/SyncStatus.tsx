@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   countWaitingChanges,
@@ -7,18 +8,36 @@ import {
   needsAttention,
   type PendingWrite,
 } from '../../domain/pendingWrite';
-import { useFloatingBarOffset } from '../../hooks/useBottomSpace';
-import { useFloatingBarTop } from '../../hooks/useFloatingBarTop';
 import { usePendingWrites } from '../../hooks/useWrites';
 import { useTranslation } from '../../locales';
 import { useConnectionStore } from '../../stores/connectionStore';
 import { useWriteQueueStore } from '../../stores/writeQueueStore';
-import { createStyles, floatingShadow, radius, sizes, spacing } from '../../theme';
-import { AppText, Icon, PressableScale } from '../ui';
-import { hideToast } from '../ui/showToast';
+import { createStyles, radius, sizes, spacing, type ColorName } from '../../theme';
+import { AppText, Icon, PressableScale, type IconName } from '../ui';
 import { NotSavedSheet } from './NotSavedSheet';
 
-/** Lets touches through, since it floats over the beds. */
+/** A pill fills the status strip and half of the header's top padding. */
+const PILL_HEIGHT = sizes.statusStrip + spacing.sm / 2;
+const HIT_SLOP = (sizes.control - PILL_HEIGHT) / 2;
+
+function PillContent({ icon, label, color }: { icon: IconName; label: string; color: ColorName }) {
+  const styles = useStyles();
+  return (
+    <>
+      <Icon name={icon} size={14} color={color} />
+      <AppText
+        variant="caption"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </>
+  );
+}
+
 function ConnectionPill() {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -30,10 +49,11 @@ function ConnectionPill() {
   const offlineKey = count > 0 ? 'sync.pill.offlineWithCount' : 'sync.pill.offline';
   return (
     <View role="status" aria-live="polite" style={[styles.pill, styles.connectionPill]}>
-      <Icon name={isOnline ? 'cloud-upload' : 'cloud-offline'} size={16} color="onInverseSurface" />
-      <AppText variant="label" color="onInverseSurface" style={styles.label}>
-        {t(isOnline ? 'sync.pill.sending' : offlineKey, { count })}
-      </AppText>
+      <PillContent
+        icon={isOnline ? 'cloud-upload' : 'cloud-offline'}
+        label={t(isOnline ? 'sync.pill.sending' : offlineKey, { count })}
+        color="onInverseSurface"
+      />
     </View>
   );
 }
@@ -45,39 +65,30 @@ function NotSavedPill({ writes }: { writes: PendingWrite[] }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const label = t('sync.pill.notSaved', { count: writes.length });
 
-  function openSheet() {
-    // The toast about the same write would cover the sheet's title.
-    hideToast();
-    setIsSheetOpen(true);
-  }
-
   return (
     <>
       <PressableScale
         aria-label={label}
-        hitSlop={spacing.xs}
-        onPress={openSheet}
+        hitSlop={HIT_SLOP}
+        onPress={() => setIsSheetOpen(true)}
         style={[styles.pill, styles.notSavedPill]}
       >
-        <Icon name="alert-circle" size={16} color="onPrimary" />
-        <AppText variant="label" color="onPrimary" style={styles.label}>
-          {label}
-        </AppText>
-        <Icon name="chevron-forward" size={14} color="onPrimary" />
+        <PillContent icon="alert-circle" label={label} color="onPrimary" />
+        <Icon name="chevron-forward" size={12} color="onPrimary" />
       </PressableScale>
       {isSheetOpen && <NotSavedSheet writes={writes} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }
 
-/** The pills that float over every signed-in screen while work is waiting or was not saved. */
+/** The pills above the header of every signed-in screen, while work is waiting or was not saved. */
 export function SyncStatus() {
   const styles = useStyles();
-  const bottom = Math.max(useFloatingBarOffset(), useFloatingBarTop() + spacing.xs);
+  const { top, left, right } = useSafeAreaInsets();
   const unsavedWrites = usePendingWrites().filter(needsAttention);
 
   return (
-    <View style={[styles.layer, { bottom }]}>
+    <View style={[styles.strip, { top: top - HIT_SLOP, left, right }]}>
       {unsavedWrites.length > 0 && <NotSavedPill writes={unsavedWrites} />}
       <ConnectionPill />
     </View>
@@ -85,25 +96,24 @@ export function SyncStatus() {
 }
 
 const useStyles = createStyles((colors) => ({
-  layer: {
+  strip: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
-    alignItems: 'center',
-    gap: spacing.xs,
+    flexDirection: 'row',
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.md,
+    // Android ignores a hit slop outside the parent.
+    paddingVertical: HIT_SLOP,
     pointerEvents: 'box-none',
   },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
-    maxWidth: '100%',
-    minHeight: sizes.chip,
-    paddingHorizontal: spacing.md,
+    gap: spacing.xxs,
+    height: PILL_HEIGHT,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.pill,
-    boxShadow: floatingShadow,
   },
-  connectionPill: { backgroundColor: colors.inverseSurface, pointerEvents: 'none' },
+  connectionPill: { flexShrink: 1, backgroundColor: colors.inverseSurface, pointerEvents: 'none' },
   notSavedPill: { backgroundColor: colors.danger },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, fontWeight: '600' },
 }));

@@ -1,7 +1,6 @@
-import { useState, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useReportFloatingBarTop } from '../../hooks/useFloatingBarTop';
 import { createStyles, floatingShadow, sizes, spacing } from '../../theme';
 
 type Props = PropsWithChildren<{
@@ -13,14 +12,8 @@ type Props = PropsWithChildren<{
 /** A rounded bar that floats over the content: the tab bar, a bulk bar or an undo bar. */
 export function FloatingBar({ bottom, style, children }: Props) {
   const styles = useStyles();
-  const [height, setHeight] = useState(0);
-  useReportFloatingBarTop(bottom + height);
-
   return (
-    <View
-      style={[styles.anchor, { bottom }]}
-      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
-    >
+    <View style={[styles.anchor, { bottom }]}>
       <View style={[styles.bar, style]}>{children}</View>
     </View>
   );

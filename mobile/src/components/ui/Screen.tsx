@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles } from '../../theme';
+import { createStyles, sizes } from '../../theme';
 
 /** The root of every screen: the background, clear of the status bar and display cutouts. */
 export function Screen({ children, testID }: PropsWithChildren<{ testID?: string }>) {
@@ -11,7 +11,10 @@ export function Screen({ children, testID }: PropsWithChildren<{ testID?: string
 
   return (
     <View
-      style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+      style={[
+        styles.screen,
+        { paddingTop: top + sizes.statusStrip, paddingLeft: left, paddingRight: right },
+      ]}
       testID={testID}
     >
       {children}

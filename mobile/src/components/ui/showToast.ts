@@ -10,7 +10,3 @@ export function showToast(message: string, type: ToastType = 'info'): void {
   Toast.show({ type, text1: message, visibilityTime: DURATIONS_MS[type] });
   AccessibilityInfo.announceForAccessibility(message);
 }
-
-export function hideToast(): void {
-  Toast.hide();
-}
