@@ -62,6 +62,6 @@ test('Inbox, states', { tag: '@state' }, async ({ phone, hostel, capture }) => {
   await expect(phone.getText('1 unread')).toBeVisible();
   await failRequests(phone.page, 'GET /notifications');
   await sendRoomRequest(maria);
-  await expect(phone.getText(/^Couldn't refresh/)).toBeVisible();
+  await expect(phone.getText(phone.t('common.stale'))).toBeVisible();
   await capture('stale');
 });

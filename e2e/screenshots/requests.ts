@@ -83,6 +83,6 @@ test('Requests, loading', { tag: '@state' }, async ({ phone, sample, capture }) 
   await expect(phone.getText('1 waiting for an answer')).toBeVisible();
   await failRequests(phone.page, 'GET /requests');
   await sendRoomRequest(sample.tomas);
-  await expect(phone.getText(/^Couldn't refresh/)).toBeVisible();
+  await expect(phone.getText(phone.t('common.stale'))).toBeVisible();
   await capture('stale');
 });

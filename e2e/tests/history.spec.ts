@@ -27,7 +27,7 @@ test('extra time appears while History is open', async ({ sample: { tomas, rooms
 
   await tomas.api.POST('/extra-time', { body: { roomId: rooms.dorm2.id, minutes: 20 } });
 
-  await expect(phone.getButton('Tomás Rey, 5 beds · 20 min extra')).toBeVisible();
+  await expect(phone.getButton('Tomás Rey, 5 beds, 20 min extra')).toBeVisible();
 });
 
 test("the previous day shows none of today's work", async ({ phone }) => {

@@ -69,7 +69,7 @@ test('finishing a room moves nothing on the screen', async ({ sample, openPhone 
 test('"Do first" scrolls to the room of an early check-in', async ({ sample, openPhone }) => {
   const maria = await openPhone(sample.maria);
 
-  await maria.tapButton('Dorm 4 · A2');
+  await maria.tapButton('Dorm 4: A2');
 
   await expect(maria.getButton('A2, early check-in, not cleaned')).toBeInViewport({ ratio: 1 });
 });

@@ -43,7 +43,7 @@ test('7: beds cleaned offline show pending sync, and reach the manager on reconn
 }) => {
   const managerPhone = await openPhone(hostel.manager);
   await cleanOffline(mariaPhone, 'A1', 'A2');
-  await expect(mariaPhone.getText('Offline · 2 changes waiting')).toBeVisible();
+  await expect(mariaPhone.getText('Offline, 2 changes waiting')).toBeVisible();
   await expect(managerPhone.getButton(/^Dorm 1, 0 of 3 clean/)).toBeVisible();
 
   await mariaPhone.setOffline(false);
@@ -60,7 +60,7 @@ test('a tap survives a restart without the network', async ({ hostel, shift }) =
 
   await mariaPhone.restartOffline();
   await expect(mariaPhone.getButton('A1, clean, pending sync')).toBeVisible();
-  await expect(mariaPhone.getText('Offline · 1 change waiting')).toBeVisible();
+  await expect(mariaPhone.getText('Offline, 1 change waiting')).toBeVisible();
 
   await mariaPhone.setOffline(false);
   await expect.poll(() => getCleanerIds(hostel)).toEqual([maria.id, null, null]);

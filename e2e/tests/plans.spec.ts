@@ -65,7 +65,7 @@ test.describe('on a paid plan', () => {
   });
 
   test('full screen says so for as long as the connection is lost', async ({ phone }) => {
-    const line = phone.getText('Connection lost. This board is not live.');
+    const line = phone.getText('Connection lost. Not live.');
     await phone.tapButton('Full screen');
 
     await phone.setOffline(true);

@@ -30,7 +30,7 @@ test('a note with a camera photo appears live for the manager', async ({ manager
   await maria.tapButton('Send note');
 
   await expect(manager.getText('Something is broken – Loose ladder')).toBeVisible();
-  await expect(manager.getText(/^Bed A2 · Maria Kovač/)).toBeVisible();
+  await expect(manager.getText(/^Bed A2, Maria Kovač/)).toBeVisible();
   await expectPhotoToLoad(manager);
 });
 

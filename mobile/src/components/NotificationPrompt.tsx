@@ -26,7 +26,7 @@ export function NotificationPrompt() {
   return (
     <Card>
       <View style={styles.header}>
-        <IconCircle icon="notifications" />
+        <IconCircle icon="notifications-outline" />
         <View style={styles.text}>
           <AppText variant="bodyStrong" role="heading">
             {t('inbox.push.promptTitle')}

@@ -8,7 +8,7 @@ import { findHeldBeds, getActiveHousekeepers, getHolders } from '../../domain/wo
 import { useBoard } from '../../hooks/useBoard';
 import { useTranslation } from '../../locales';
 import { Avatar, Button, ChoiceRow, FormError, FormTextField, Group, Notice, Sheet } from '../ui';
-import { describeBeds, describeLoad, FACT_SEPARATOR } from './bedText';
+import { describeBeds, describeLoad } from './bedText';
 import { NoTeamState } from './NoTeamState';
 import { useAssignForm } from './useAssignForm';
 
@@ -46,7 +46,7 @@ function AssignFormSheet({ view, bedIds, onClose, onDone }: Props & { view: Boar
   const toDoText = toDoCount < beds.length && t('assign.toCleanCount', { count: toDoCount });
   const headerProps = {
     title: t('assign.assignBeds', { count: beds.length }),
-    subtitle: [describeBeds(t, groups), toDoText].filter(Boolean).join(FACT_SEPARATOR),
+    subtitle: [describeBeds(t, groups), toDoText].filter(Boolean).join(', '),
     onClose,
   };
 

@@ -8,7 +8,7 @@ import { useBoard } from '../../hooks/useBoard';
 import { useTranslation } from '../../locales';
 import { Group, IconCircle, ListRow, Sheet } from '../ui';
 import { ActionTiles } from './ActionTiles';
-import { FACT_SEPARATOR, getNightsCaption } from './bedText';
+import { getNightsCaption } from './bedText';
 import { useBedActions } from './useBedActions';
 
 type Props = { bedId: string; onClose: () => void };
@@ -41,7 +41,7 @@ export function BedMenuSheet({ bedId, onClose }: Props) {
   return (
     <Sheet
       title={bed.label}
-      subtitle={[group.room.name, statusText].filter(Boolean).join(FACT_SEPARATOR)}
+      subtitle={[group.room.name, statusText].filter(Boolean).join(', ')}
       onClose={onClose}
     >
       <ActionTiles

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { RoomView } from '../../domain/boardView';
 import { useTranslation } from '../../locales';
 import { spacing } from '../../theme';
+import { REPORT_APPEARANCE } from '../reports/reportAppearance';
 import { Tag } from '../ui';
 
 export function hasActivity(room: RoomView): boolean {
@@ -16,11 +17,9 @@ export function RoomActivityTags({ room }: { room: RoomView }) {
 
   return (
     <View style={styles.tags}>
-      {count > 0 && (
-        <Tag tone="primary" icon="chatbubble" label={t('today.room.notes', { count })} />
-      )}
+      {count > 0 && <Tag {...REPORT_APPEARANCE.note} label={t('today.room.notes', { count })} />}
       {minutes > 0 && (
-        <Tag tone="warning" icon="timer" label={t('today.room.extraTime', { minutes })} />
+        <Tag {...REPORT_APPEARANCE.extraTime} label={t('today.room.extraTime', { minutes })} />
       )}
     </View>
   );

@@ -7,8 +7,6 @@ const MAX_NAMED_BEDS = 4;
 const MAX_NAMED_ROOMS = 3;
 const MAX_NAMED_FLOORS = 2;
 
-export const FACT_SEPARATOR = ' · ';
-
 /** "A1, A2 and B1" */
 export function formatList(t: Translate, items: readonly string[]): string {
   const last = items.at(-1) ?? '';
@@ -49,14 +47,14 @@ export function describeFloors(t: Translate, groups: readonly BedGroup[]): strin
     : formatList(t, names);
 }
 
-/** "5 beds left · Second floor", or "All 12 beds done" */
+/** "5 beds left, Second floor", or "All 12 beds done" */
 export function describeLoad(t: Translate, heldGroups: readonly BedGroup[]): string {
   const { cleanCount, totalCount } = getProgress(getBeds(heldGroups));
   if (totalCount === 0) return t('assign.load.none');
   if (cleanCount === totalCount) return t('assign.load.done', { count: totalCount });
   const openGroups = heldGroups.filter(({ beds }) => beds.some(isToDo));
   const countText = t('assign.load.left', { count: totalCount - cleanCount });
-  return countText + FACT_SEPARATOR + describeFloors(t, openGroups);
+  return `${countText}, ${describeFloors(t, openGroups)}`;
 }
 
 /** The tile caption of a stay-over that has been one for a night or more. */

@@ -33,7 +33,7 @@ export function ReportRow({ icon, tone, title, details, photoUrl, write, childre
           <View>
             <AppText>{title}</AppText>
             <AppText variant="secondary" color="textSecondary">
-              {details.filter(Boolean).join(' · ')}
+              {details.filter(Boolean).join(', ')}
             </AppText>
           </View>
           {children}

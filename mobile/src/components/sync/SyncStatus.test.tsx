@@ -51,9 +51,9 @@ describe('the pill', () => {
   });
 
   it.each([
-    ['en', 'Offline · 2 changes waiting'],
-    ['it', 'Offline · 2 modifiche in attesa'],
-    ['es', 'Sin conexión · 2 cambios en espera'],
+    ['en', 'Offline, 2 changes waiting'],
+    ['it', 'Offline, 2 modifiche in attesa'],
+    ['es', 'Sin conexión, 2 cambios pendientes'],
   ] as const)('counts the waiting changes offline in %s', (language, expected) => {
     useConnectionStore.setState({ isOnline: false });
     renderWithProviders(<SyncStatus />, { language });

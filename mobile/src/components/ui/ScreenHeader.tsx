@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '../../locales';
-import { sizes, spacing } from '../../theme';
+import { spacing, textVariants } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Title } from './Title';
@@ -50,7 +50,8 @@ const styles = StyleSheet.create({
   text: {
     flex: 1,
     justifyContent: 'center',
-    minHeight: sizes.touchTarget,
+    // The buttons and the content stay in position when a subtitle appears.
+    minHeight: textVariants.title.lineHeight + textVariants.secondary.lineHeight,
     paddingLeft: spacing.xxs,
   },
 });

@@ -9,6 +9,7 @@ import Animated, {
 
 import { useTranslation } from '../../locales';
 import { radius as radii, sizes, spacing, useColors } from '../../theme';
+import { Card } from './Card';
 import { Group } from './Group';
 import { useControlFill } from './SurfaceContext';
 
@@ -56,6 +57,22 @@ export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }) {
           </View>
         ))}
       </Group>
+    </Skeleton>
+  );
+}
+
+/** A complete skeleton for cards with a heading, two lines and a button. */
+export function CardListSkeleton({ cardCount = 2 }: { cardCount?: number }) {
+  return (
+    <Skeleton>
+      {Array.from({ length: cardCount }, (_, index) => (
+        <Card key={index}>
+          <SkeletonBlock width="45%" height={20} />
+          <SkeletonBlock width="85%" height={14} />
+          <SkeletonBlock width="60%" height={14} />
+          <SkeletonBlock height={sizes.touchTarget} radius={radii.pill} />
+        </Card>
+      ))}
     </Skeleton>
   );
 }

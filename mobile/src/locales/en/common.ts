@@ -16,7 +16,7 @@ export const common = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   loadFailed: "Couldn't load this",
-  stale: "Couldn't refresh. This may be out of date.",
+  stale: 'This may be out of date.',
   bedCount: {
     one: '%{count} bed',
     other: '%{count} beds',

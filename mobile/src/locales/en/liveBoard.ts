@@ -6,11 +6,11 @@ export const liveBoard = {
   },
   enterFullScreen: 'Full screen',
   exitFullScreen: 'Exit full screen',
-  connectionLost: 'Connection lost. This board is not live.',
+  connectionLost: 'Connection lost. Not live.',
   earlierDay: 'Not live. This is the board of %{day}.',
   ticketCount: {
-    one: '%{count} thing to fix',
-    other: '%{count} things to fix',
+    one: '%{count} ticket to fix',
+    other: '%{count} tickets to fix',
   },
   statuses: {
     notStarted: 'not started',

@@ -1,6 +1,6 @@
 export const myRooms = {
   title: 'My rooms',
-  stale: '%{date} · not up to date',
+  stale: 'Not up to date, %{date}',
   bedsToGo: { one: 'bed to go', other: 'beds to go' },
   roomDone: 'Room done',
   doneAt: 'Done at %{time}',

@@ -17,7 +17,7 @@ export const settings = {
     codeCopied: 'Hostel code copied',
     plan: 'Plan',
     defaultLanguage: 'Team language',
-    defaultLanguageHint: "For everyone who hasn't chosen their own.",
+    defaultLanguageHint: "For those who haven't chosen one.",
   },
   timeZone: {
     title: 'Time zone',
@@ -25,7 +25,7 @@ export const settings = {
     submit: 'Use %{city} time',
     search: 'Search for a city',
     noMatch: 'No city found',
-    noMatchHint: 'Try the nearest large city, by its English name.',
+    noMatchHint: 'Try the nearest large city.',
   },
   privacy: {
     title: 'Privacy',

@@ -2,8 +2,8 @@ export const sync = {
   pill: {
     offline: 'Offline',
     offlineWithCount: {
-      one: 'Offline · %{count} change waiting',
-      other: 'Offline · %{count} changes waiting',
+      one: 'Offline, %{count} change waiting',
+      other: 'Offline, %{count} changes waiting',
     },
     sending: { one: 'Sending %{count} change', other: 'Sending %{count} changes' },
     notSaved: { one: '%{count} not saved', other: '%{count} not saved' },

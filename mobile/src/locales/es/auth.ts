@@ -11,7 +11,7 @@ export const auth: Messages['auth'] = {
     tagline: 'Cada cama de tu hostel,\nlista a tiempo.',
     roomName: 'Dormitorio 2',
     manager: 'Gestiono un hostel',
-    housekeeper: 'Soy del equipo de limpieza',
+    housekeeper: 'Soy del personal de limpieza',
   },
   manager: {
     subtitle: 'Para responsables de hostel',
@@ -27,7 +27,7 @@ export const auth: Messages['auth'] = {
     submit: 'Crear hostel',
   },
   housekeeper: {
-    subtitle: 'Para el equipo de limpieza',
+    subtitle: 'Para el personal de limpieza',
     code: 'Código del hostel',
     codeHint: '6 letras y números. Pídeselo a tu responsable.',
     username: 'Usuario',

@@ -18,7 +18,7 @@ export const common: Messages['common'] = {
   showPassword: 'Mostrar la contraseña',
   hidePassword: 'Ocultar la contraseña',
   loadFailed: 'No se pudo cargar',
-  stale: 'No se pudo actualizar. Puede que no esté al día.',
+  stale: 'Puede que no esté al día.',
   bedCount: {
     one: '%{count} cama',
     other: '%{count} camas',

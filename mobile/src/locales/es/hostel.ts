@@ -16,7 +16,7 @@ export const hostel: Messages['hostel'] = {
   buildingHint: 'Añade plantas, habitaciones y camas',
   teamHint: 'Crea accesos para el personal de limpieza',
   maintenance: {
-    hint: 'Las averías que avisa tu equipo',
+    hint: 'Las averías que comunica tu equipo',
     paid: 'De pago',
     nothingToFix: 'Nada que reparar',
     ticketCount: { one: '%{count} avería por reparar', other: '%{count} averías por reparar' },

@@ -4,12 +4,13 @@ export const inbox: Messages['inbox'] = {
   unreadCount: { one: '%{count} sin leer', other: '%{count} sin leer' },
   allRead: 'Estás al día',
   unread: 'Sin leer',
-  markAllRead: 'Marcar todo leído',
+  markAllRead: 'Marcar todo como leído',
   today: 'Hoy',
   yesterday: 'Ayer',
   empty: {
     title: 'Aún no hay avisos',
-    manager: 'Aquí llegan al momento las habitaciones terminadas, las notas y las solicitudes.',
+    manager:
+      'Aquí llegan al momento las habitaciones terminadas, las notas, el tiempo extra y las solicitudes.',
     housekeeper: 'Aquí llegan las habitaciones nuevas y las respuestas a tus solicitudes.',
   },
   entry: {
@@ -34,7 +35,7 @@ export const inbox: Messages['inbox'] = {
   push: {
     title: 'Notificaciones',
     on: 'Activadas',
-    off: 'Apagadas',
+    off: 'Desactivadas',
     offHint: 'Los avisos siguen en la app',
     promptTitle: '¿Activar las notificaciones?',
     promptMessage: {

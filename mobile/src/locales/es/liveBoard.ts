@@ -8,7 +8,7 @@ export const liveBoard: Messages['liveBoard'] = {
   },
   enterFullScreen: 'Pantalla completa',
   exitFullScreen: 'Salir de pantalla completa',
-  connectionLost: 'Sin conexión. El panel no está al día.',
+  connectionLost: 'Sin conexión, sin actualizar.',
   earlierDay: 'No está al día. Este es el panel del %{day}.',
   ticketCount: {
     one: '%{count} avería por reparar',

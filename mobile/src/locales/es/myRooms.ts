@@ -2,10 +2,10 @@ import type { Messages } from '../types';
 
 export const myRooms: Messages['myRooms'] = {
   title: 'Mis habitaciones',
-  stale: '%{date} · sin actualizar',
+  stale: 'Sin actualizar, %{date}',
   bedsToGo: { one: 'cama por hacer', other: 'camas por hacer' },
   roomDone: 'Habitación lista',
-  doneAt: 'Lista · %{time}',
+  doneAt: 'Lista: %{time}',
   waitForGuest: 'Espera al huésped',
   bedHint: 'Marca la cama como limpia',
   stayOver: '%{name}: el huésped se queda otra noche, no hay nada que limpiar.',

@@ -26,7 +26,7 @@ export const requests: Messages['requests'] = {
     search: 'Buscar habitación',
     unassigned: 'Sin asignar',
     assigned: 'Asignadas a otra persona',
-    finished: 'Nada por limpiar',
+    finished: 'Nada que limpiar',
     reassignHint: 'Se mueve la habitación entera y se avisa a quien la tiene ahora.',
     moreRooms: { one: 'Busca para ver %{count} más.', other: 'Busca para ver %{count} más.' },
     noMatch: 'Ninguna habitación coincide',

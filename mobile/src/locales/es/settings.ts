@@ -27,7 +27,7 @@ export const settings: Messages['settings'] = {
     submit: 'Usar %{city}',
     search: 'Busca una ciudad',
     noMatch: 'No se encontró la ciudad',
-    noMatchHint: 'Prueba con la gran ciudad más cercana, con su nombre en inglés.',
+    noMatchHint: 'Prueba con la gran ciudad más cercana.',
   },
   privacy: {
     title: 'Privacidad',

@@ -4,8 +4,8 @@ export const sync: Messages['sync'] = {
   pill: {
     offline: 'Sin conexión',
     offlineWithCount: {
-      one: 'Sin conexión · %{count} cambio en espera',
-      other: 'Sin conexión · %{count} cambios en espera',
+      one: 'Sin conexión, %{count} cambio pendiente',
+      other: 'Sin conexión, %{count} cambios pendientes',
     },
     sending: { one: 'Enviando %{count} cambio', other: 'Enviando %{count} cambios' },
     notSaved: { one: '%{count} sin guardar', other: '%{count} sin guardar' },

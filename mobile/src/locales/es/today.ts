@@ -37,7 +37,7 @@ export const today: Messages['today'] = {
     ready: 'Listas %{count}',
   },
   noMatch: {
-    search: 'Ninguna habitación o cama coincide con “%{query}”',
+    search: 'Ninguna habitación o cama coincide con «%{query}»',
     toDo: 'No queda nada por limpiar',
     unassigned: 'Todas las camas por limpiar están asignadas',
     ready: 'Aún no hay camas listas',
@@ -93,12 +93,12 @@ export const today: Messages['today'] = {
   },
   selection: {
     count: {
-      one: '%{count} elegida',
-      other: '%{count} elegidas',
+      one: '%{count} seleccionada',
+      other: '%{count} seleccionadas',
     },
     hint: 'Toca camas o habitaciones enteras',
-    all: 'Elegir todas',
-    none: 'Quitar',
+    all: 'Seleccionar todas',
+    none: 'Deseleccionar',
     floor: '%{action}: %{floor}',
   },
   checkOuts: {

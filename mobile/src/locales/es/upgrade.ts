@@ -7,10 +7,10 @@ export const upgrade: Messages['upgrade'] = {
   },
   maintenance: {
     title: 'Mantenimiento viene con los planes de pago',
-    benefit: 'Sigue cada avería hasta que se repare, también las ya avisadas.',
+    benefit: 'Sigue cada avería hasta que se repare, también las ya comunicadas.',
   },
   instructions:
-    'Tu hostel tiene el plan gratuito. Para mejorarlo, envía el código de hostel %{code} a',
+    'Tu hostel tiene el plan gratuito. Para cambiarlo, envía el código del hostel %{code} a',
   action: 'Pedir un plan de pago',
   mailSubject: 'Plan de pago para %{name} (%{code})',
   noMailApp: 'No se abrió ninguna app de correo. Escribe a %{address}.',

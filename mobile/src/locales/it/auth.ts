@@ -11,7 +11,7 @@ export const auth: Messages['auth'] = {
     tagline: 'Ogni letto del tuo ostello,\npronto in orario.',
     roomName: 'Camerata 2',
     manager: 'Gestisco un ostello',
-    housekeeper: 'Faccio parte del team pulizie',
+    housekeeper: 'Sono del personale ai piani',
   },
   manager: {
     subtitle: 'Per chi gestisce un ostello',
@@ -27,7 +27,7 @@ export const auth: Messages['auth'] = {
     submit: 'Crea ostello',
   },
   housekeeper: {
-    subtitle: 'Per il team pulizie',
+    subtitle: 'Per il personale ai piani',
     code: "Codice dell'ostello",
     codeHint: '6 lettere e cifre: chiedile al responsabile.',
     username: 'Nome utente',
@@ -45,12 +45,12 @@ export const auth: Messages['auth'] = {
     title: 'Scegli la tua password',
     message: 'La password che hai ricevuto è temporanea. Scegline una che conosci solo tu.',
     temporaryPassword: 'Password temporanea',
-    submit: 'Salva la password',
+    submit: 'Salva password',
   },
   forgot: {
-    title: 'Reimposta la password',
+    title: 'Reimposta password',
     message: "Inserisci l'e-mail con cui accedi: ti invieremo un codice.",
-    submit: 'Invia il codice',
+    submit: 'Invia codice',
   },
   reset: {
     title: "Controlla l'e-mail",

@@ -70,8 +70,8 @@ export const building: Messages['building'] = {
     delete: 'Elimina letto',
     errors: {
       empty: 'Dai un nome a ogni letto.',
-      tooLong: '“%{label}” supera i %{maximum} caratteri.',
-      duplicate: 'Due letti si chiamerebbero “%{label}”.',
+      tooLong: '«%{label}» supera i %{maximum} caratteri.',
+      duplicate: 'Due letti si chiamerebbero «%{label}».',
     },
   },
   deletion: {

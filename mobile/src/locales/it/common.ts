@@ -18,7 +18,7 @@ export const common: Messages['common'] = {
   showPassword: 'Mostra la password',
   hidePassword: 'Nascondi la password',
   loadFailed: 'Caricamento non riuscito',
-  stale: 'Aggiornamento non riuscito. I dati potrebbero essere vecchi.',
+  stale: 'Dati non aggiornati.',
   bedCount: {
     one: '%{count} letto',
     other: '%{count} letti',
@@ -52,7 +52,7 @@ export const common: Messages['common'] = {
   bedStates: {
     stayOver: 'Fermata',
     toClean: 'Da pulire',
-    lateCheckout: 'Check-out tardivo',
+    lateCheckout: 'Partenza tardiva',
     earlyCheckin: 'Arrivo anticipato',
   },
   bed: {

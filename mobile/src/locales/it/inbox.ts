@@ -4,7 +4,7 @@ export const inbox: Messages['inbox'] = {
   unreadCount: { one: '%{count} da leggere', other: '%{count} da leggere' },
   allRead: 'Hai letto tutto',
   unread: 'Da leggere',
-  markAllRead: 'Segna come visti',
+  markAllRead: 'Segna tutto come letto',
   today: 'Oggi',
   yesterday: 'Ieri',
   empty: {
@@ -34,7 +34,7 @@ export const inbox: Messages['inbox'] = {
   push: {
     title: 'Notifiche',
     on: 'Attive',
-    off: 'Spente',
+    off: 'Disattivate',
     offHint: "Gli avvisi restano nell'app",
     promptTitle: 'Attivare le notifiche?',
     promptMessage: {

@@ -8,7 +8,7 @@ export const liveBoard: Messages['liveBoard'] = {
   },
   enterFullScreen: 'Schermo intero',
   exitFullScreen: 'Esci dallo schermo intero',
-  connectionLost: 'Connessione persa. Il quadro non è aggiornato.',
+  connectionLost: 'Offline, non aggiornato.',
   earlierDay: 'Non aggiornato. Questo è il quadro di %{day}.',
   ticketCount: {
     one: '%{count} guasto da riparare',
@@ -24,8 +24,8 @@ export const liveBoard: Messages['liveBoard'] = {
     title: 'Team',
     empty: 'Oggi nessuno ha ancora camere assegnate.',
     unassignedCount: {
-      one: '%{count} letto non assegnato',
-      other: '%{count} letti non assegnati',
+      one: '%{count} letto da assegnare',
+      other: '%{count} letti da assegnare',
     },
   },
 };

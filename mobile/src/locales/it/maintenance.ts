@@ -32,7 +32,7 @@ export const maintenance: Messages['maintenance'] = {
   empty: {
     open: {
       title: 'Nessun guasto aperto',
-      message: 'Le note con “Serve manutenzione” compaiono qui.',
+      message: 'Le note con «Serve manutenzione» compaiono qui.',
     },
     inProgress: {
       title: 'Nessuna riparazione in corso',

@@ -2,7 +2,7 @@ import type { Messages } from '../types';
 
 export const myRooms: Messages['myRooms'] = {
   title: 'Le mie camere',
-  stale: '%{date} · non aggiornata',
+  stale: 'Non aggiornato, %{date}',
   bedsToGo: { one: 'letto da fare', other: 'letti da fare' },
   roomDone: 'Camera finita',
   doneAt: 'Finita alle %{time}',

@@ -10,7 +10,7 @@ export const reports: Messages['reports'] = {
     bed: 'Letto',
     wholeRoom: 'Tutta la camera',
     maintenance: 'Serve manutenzione',
-    submit: 'Invia la nota',
+    submit: 'Invia nota',
     saved: 'Nota aggiunta: %{room}',
   },
   extraTime: {
@@ -27,11 +27,11 @@ export const reports: Messages['reports'] = {
   },
   request: {
     open: 'Chiedi una camera',
-    title: 'Camera in più',
+    title: 'Camera extra',
     subtitle: 'La camera la sceglie il responsabile.',
     message: 'Messaggio (facoltativo)',
     messagePlaceholder: "Per esempio: ho tempo per un'altra",
-    submit: 'Invia la richiesta',
+    submit: 'Invia richiesta',
     saved: 'Richiesta aggiunta. Troverai la risposta in «Le tue richieste».',
   },
   photo: {
@@ -52,7 +52,7 @@ export const reports: Messages['reports'] = {
     lightOn: 'Accendi la luce',
     lightOff: 'Spegni la luce',
     retake: 'Rifai',
-    use: 'Usa la foto',
+    use: 'Usa foto',
     failed: 'La foto non è stata scattata. Riprova.',
   },
 };

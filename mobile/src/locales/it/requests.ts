@@ -24,7 +24,7 @@ export const requests: Messages['requests'] = {
     title: 'Scegli la camera',
     subtitle: '%{name} riceve subito la camera che tocchi.',
     search: 'Cerca una camera',
-    unassigned: 'Non assegnate',
+    unassigned: 'Da assegnare',
     assigned: 'Assegnate ad altri',
     finished: 'Niente da pulire',
     reassignHint: "Si sposta tutta la camera e chi ce l'ha ora riceve un avviso.",
@@ -38,7 +38,7 @@ export const requests: Messages['requests'] = {
     saved: '%{room} assegnata a %{name}',
   },
   rejection: {
-    title: 'Rifiuta la richiesta',
+    title: 'Rifiuta richiesta',
     subtitle: '%{name} vedrà la tua risposta.',
     reason: 'Motivo (facoltativo)',
     saved: 'Richiesta rifiutata',

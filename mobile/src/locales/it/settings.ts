@@ -17,7 +17,7 @@ export const settings: Messages['settings'] = {
     rename: "Rinomina l'ostello",
     code: 'Codice',
     codeCopied: "Codice dell'ostello copiato",
-    plan: 'Abbonamento',
+    plan: 'Piano tariffario',
     defaultLanguage: 'Lingua del team',
     defaultLanguageHint: 'Per chi non ne ha scelta una.',
   },
@@ -27,7 +27,7 @@ export const settings: Messages['settings'] = {
     submit: 'Imposta %{city}',
     search: 'Cerca una città',
     noMatch: 'Nessuna città trovata',
-    noMatchHint: 'Prova la grande città più vicina, con il nome in inglese.',
+    noMatchHint: 'Prova la grande città più vicina.',
   },
   privacy: {
     title: 'Privacy',

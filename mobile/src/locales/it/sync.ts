@@ -4,8 +4,8 @@ export const sync: Messages['sync'] = {
   pill: {
     offline: 'Offline',
     offlineWithCount: {
-      one: 'Offline · %{count} modifica in attesa',
-      other: 'Offline · %{count} modifiche in attesa',
+      one: 'Offline, %{count} modifica in attesa',
+      other: 'Offline, %{count} modifiche in attesa',
     },
     sending: { one: 'Invio di %{count} modifica', other: 'Invio di %{count} modifiche' },
     notSaved: { one: '%{count} non salvata', other: '%{count} non salvate' },
@@ -17,7 +17,7 @@ export const sync: Messages['sync'] = {
     changed: { one: '%{count} letto modificato', other: '%{count} letti modificati' },
     note: 'Nota per %{room}',
     extraTime: '%{minutes} minuti extra per %{room}',
-    request: 'Richiesta di una camera extra',
+    request: 'Richiesta di camera extra',
   },
   moreRooms: { one: 'e %{count} altra camera', other: 'e altre %{count} camere' },
   reasons: {
@@ -29,7 +29,7 @@ export const sync: Messages['sync'] = {
   blocked:
     'Il server continua a dare errore su questa modifica, e le successive restano in attesa.',
   uploading: 'Caricamento della foto, %{percent}%',
-  uploadFailed: 'Caricamento non riuscito – riprova',
+  uploadFailed: 'Invio fallito – riprova',
   sendWithoutPhoto: 'Invia senza foto',
   copyText: 'Copia testo',
   copied: 'Testo copiato',

@@ -39,7 +39,7 @@ export const team: Messages['team'] = {
     hint: 'La password è visibile solo adesso.',
     addAnother: "Aggiungi un'altra persona",
     greeting: 'Ciao %{name}, ecco il tuo accesso Topsheet per %{hostel}.',
-    instructions: "Apri l'app e scegli “%{choice}”.",
+    instructions: "Apri l'app e scegli «%{choice}».",
   },
   member: {
     rename: 'Rinomina',

@@ -9,7 +9,7 @@ export const today: Messages['today'] = {
   noRooms: {
     title: 'Ancora nessuna camera',
     message: 'Aggiungi piani, camere e letti: li troverai qui ogni mattina.',
-    action: 'Configura la struttura',
+    action: "Configura l'edificio",
   },
   summary: {
     total: {
@@ -37,7 +37,7 @@ export const today: Messages['today'] = {
     ready: 'Pronti %{count}',
   },
   noMatch: {
-    search: 'Nessuna camera o letto per “%{query}”',
+    search: 'Nessuna camera o letto per «%{query}»',
     toDo: 'Non resta niente da pulire',
     unassigned: 'Tutti i letti da pulire sono assegnati',
     ready: 'Nessun letto è ancora pronto',
@@ -102,7 +102,7 @@ export const today: Messages['today'] = {
     floor: '%{action}: %{floor}',
   },
   checkOuts: {
-    title: 'Segna le partenze',
+    title: 'Segna partenze',
     hint: 'I letti non toccati diventano fermate',
     checkOut: 'Partenza',
     empty: 'Vuoto',

@@ -10,7 +10,7 @@ export const upgrade: Messages['upgrade'] = {
     benefit: 'Segui ogni guasto fino alla riparazione, anche quelli già segnalati.',
   },
   instructions:
-    'Il tuo ostello ha il piano gratuito. Per cambiarlo, invia il codice ostello %{code} a',
+    "Il tuo ostello ha il piano gratuito. Per cambiarlo, invia il codice dell'ostello %{code} a",
   action: "Chiedi l'upgrade",
   mailSubject: 'Piano a pagamento per %{name} (%{code})',
   noMailApp: 'Nessuna app di posta disponibile. Scrivi a %{address}.',

@@ -45,7 +45,7 @@ export function AssignBoard({ view }: { view: BoardView }) {
           <ListRow
             title={t('assign.split.title')}
             subtitle={t('assign.split.teaser', { count: unassignedCount })}
-            leading={<IconCircle icon="git-network" />}
+            leading={<IconCircle icon="git-network-outline" />}
             onPress={() => navigation.navigate('SplitEvenly')}
           />
         </Group>

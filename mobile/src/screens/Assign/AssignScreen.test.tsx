@@ -73,7 +73,7 @@ test("the unassigned list leaves out a colleague's beds", async () => {
 });
 
 test.each([
-  ['Maria, 2 beds left · Ground floor', {}],
+  ['Maria, 2 beds left, Ground floor', {}],
   ['Maria, All 2 beds done', { cleanStatus: 'clean' } as const],
 ])('a person is listed with their load: "%s"', async (name, bed) => {
   await openAssign({ ...HELD_BY_MARIA, beds: buildBeds({ A1: bed, A2: bed }) });

@@ -67,7 +67,7 @@ export function ManagerSignInScreen() {
       />
       <Group title={t('auth.manager.newHere')}>
         <ListRow
-          leading={<IconCircle icon="business" />}
+          leading={<IconCircle icon="business-outline" />}
           title={t('auth.signUp.title')}
           subtitle={t('auth.signUp.subtitle')}
           onPress={() => navigation.navigate('ManagerSignUp')}

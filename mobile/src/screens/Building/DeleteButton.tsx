@@ -24,6 +24,7 @@ export function DeleteButton({ label, question, message, beds, onDelete }: Props
   return (
     <>
       <Button
+        size="small"
         variant="dangerSoft"
         icon="trash-outline"
         label={label}

@@ -24,7 +24,7 @@ export function RoomSheet({ room, view, onAddSimilar, onClose }: Props) {
     <>
       <Sheet
         title={room.name}
-        subtitle={`${describeRoom(t, room)} · ${room.floor.name}`}
+        subtitle={`${describeRoom(t, room)}, ${room.floor.name}`}
         closeLabel={t('common.done')}
         onClose={onClose}
         footer={

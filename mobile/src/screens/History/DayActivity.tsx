@@ -1,4 +1,5 @@
 import type { DayHistory } from '../../api/history';
+import { getNoteAppearance } from '../../components/reports/reportAppearance';
 import { ReportRow } from '../../components/reports/ReportRow';
 import { EmptyState, Group, SectionHeader } from '../../components/ui';
 import { describeNote } from '../../domain/describeNote';
@@ -38,8 +39,7 @@ export function DayActivity({ history: { work, notes } }: { history: DayHistory 
             {notes.map((note) => (
               <ReportRow
                 key={note.id}
-                icon={note.maintenance ? 'construct-outline' : 'create-outline'}
-                tone={note.maintenance ? 'warning' : 'primary'}
+                {...getNoteAppearance(note.maintenance)}
                 title={describeNote(t, note)}
                 details={[
                   note.roomName,

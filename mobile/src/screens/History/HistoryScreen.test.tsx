@@ -50,7 +50,7 @@ beforeEach(() => seedStores({ board: buildBoard({ date: TODAY.date }) }));
 
 test("a person's row totals their beds and extra minutes", async () => {
   await renderHistory();
-  expect(screen.getByRole('button', { name: 'Maria, 1 bed · 20 min extra' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Maria, 1 bed, 20 min extra' })).toBeOnTheScreen();
 });
 
 test("a person's row expands to each bed, in the hostel's time", async () => {

@@ -22,7 +22,7 @@ export function PersonWork({ work }: { work: Schemas['PersonWork'] }) {
       <ListRow
         leading={<Avatar name={person.displayName} />}
         title={person.displayName}
-        subtitle={totals.filter(Boolean).join(' · ')}
+        subtitle={totals.filter(Boolean).join(', ')}
         trailing={
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textSecondary" />
         }
@@ -45,7 +45,7 @@ export function PersonWork({ work }: { work: Schemas['PersonWork'] }) {
                 reason,
               ]
                 .filter(Boolean)
-                .join(' · ')}
+                .join(', ')}
             />
           ))}
         </View>

@@ -25,7 +25,7 @@ export function MaintenanceRow() {
 
   return (
     <ListRow
-      leading={<IconCircle icon="construct-outline" tone={ticketCount ? 'warning' : 'primary'} />}
+      leading={<IconCircle icon="construct-outline" tone={ticketCount ? 'danger' : 'primary'} />}
       title={title}
       subtitle={subtitle}
       onPress={() => navigation.navigate('Maintenance')}

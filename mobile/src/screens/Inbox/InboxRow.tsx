@@ -2,23 +2,26 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { InboxEntry } from '../../api/inbox';
-import { AppText, Card, Divider, IconCircle, ListRow, type IconName } from '../../components/ui';
+import {
+  getNoteAppearance,
+  REPORT_APPEARANCE,
+  type Appearance,
+} from '../../components/reports/reportAppearance';
+import { AppText, Card, Divider, IconCircle, ListRow } from '../../components/ui';
 import { describeInboxEntry } from '../../domain/describeInboxEntry';
 import { useTranslation } from '../../locales';
-import { createStyles, radius, spacing, type Tone } from '../../theme';
+import { createStyles, radius, spacing } from '../../theme';
 
-function getAppearance(entry: InboxEntry): { icon: IconName; tone: Tone } {
+function getAppearance(entry: InboxEntry): Appearance {
   switch (entry.kind) {
     case 'roomCleaned':
       return { icon: 'checkmark-done', tone: 'success' };
     case 'noteAdded':
-      return entry.note?.maintenance
-        ? { icon: 'construct', tone: 'danger' }
-        : { icon: entry.note?.photoUrl ? 'image' : 'chatbubble-ellipses', tone: 'primary' };
+      return getNoteAppearance(entry.note?.maintenance);
     case 'extraTime':
-      return { icon: 'timer', tone: 'warning' };
+      return REPORT_APPEARANCE.extraTime;
     case 'requestNew':
-      return { icon: 'hand-left', tone: 'lateCheckout' };
+      return REPORT_APPEARANCE.request;
     case 'requestResolved':
       return entry.request?.status === 'approved'
         ? { icon: 'checkmark', tone: 'success' }
@@ -26,7 +29,7 @@ function getAppearance(entry: InboxEntry): { icon: IconName; tone: Tone } {
     case 'assigned':
       return entry.isRemoval
         ? { icon: 'swap-horizontal', tone: 'neutral' }
-        : { icon: 'bed', tone: 'primary' };
+        : { icon: 'bed-outline', tone: 'primary' };
   }
 }
 

@@ -104,7 +104,7 @@ test('a tile follows the board store', async () => {
 
 test('a tile counts the tickets of its room', async () => {
   await renderLiveBoard({ reply: { ticketCounts: { 'room-1': 2 }, extraMinutes: {} } });
-  expect(screen.getByRole('button', { name: /, 2 things to fix$/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /, 2 tickets to fix$/ })).toBeOnTheScreen();
 });
 
 test('only a part of 192 rooms is mounted', async () => {
@@ -130,7 +130,7 @@ test('beds that nobody holds are counted', async () => {
 test('a lost connection is stated above the grid', async () => {
   await renderLiveBoard();
   act(() => useConnectionStore.setState({ isOnline: false }));
-  expect(screen.getByText('Connection lost. This board is not live.')).toBeOnTheScreen();
+  expect(screen.getByText('Connection lost. Not live.')).toBeOnTheScreen();
   expect(screen.getByText('Dorm 1')).toBeOnTheScreen();
 });
 

@@ -52,7 +52,7 @@ test('a ticket shows its room, bed, photo, author and age', async () => {
   const occurredAt = new Date(Date.now() - 2 * 3_600_000).toISOString();
   await renderTicket({ note: buildNote({ bedLabel: 'A2', photoUrl: '/media/1', occurredAt }) });
   expect(screen.getByText('Dorm 1, bed A2')).toBeOnTheScreen();
-  expect(screen.getByText('Maria · 2 hours ago')).toBeOnTheScreen();
+  expect(screen.getByText('Maria, 2 hours ago')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Photo, Dorm 1, bed A2' })).toBeOnTheScreen();
 });
 

@@ -38,7 +38,7 @@ export function TicketCard({ ticket, onEdit }: Props) {
           </AppText>
           <AppText>{describeNote(t, note)}</AppText>
           <AppText variant="secondary" color="textSecondary">
-            {note.author.displayName} · {formatAge(note.occurredAt)}
+            {note.author.displayName}, {formatAge(note.occurredAt)}
           </AppText>
         </View>
         {note.photoUrl && (

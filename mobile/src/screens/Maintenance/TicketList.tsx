@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Ticket, TicketStatus } from '../../api/tickets';
 import {
+  CardListSkeleton,
   EmptyState,
   FailedState,
-  ListSkeleton,
   PullToRefresh,
   ScreenScroll,
   StaleLine,
@@ -30,7 +30,7 @@ export function TicketList({ status, query, onEdit }: Props) {
   if (!data || query.isPlaceholderData) {
     return (
       <ScreenScroll>
-        {error ? <FailedState error={error} onRetry={refetch} /> : <ListSkeleton rowCount={3} />}
+        {error ? <FailedState error={error} onRetry={refetch} /> : <CardListSkeleton />}
       </ScreenScroll>
     );
   }
@@ -63,7 +63,7 @@ export function TicketList({ status, query, onEdit }: Props) {
         </View>
       )}
       ListHeaderComponent={staleLine && <View style={styles.item}>{staleLine}</View>}
-      ListFooterComponent={query.isFetchingNextPage ? <ListSkeleton rowCount={1} /> : null}
+      ListFooterComponent={query.isFetchingNextPage ? <CardListSkeleton cardCount={1} /> : null}
       onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
       // A reader at the top sees each new ticket; one further down keeps their position.
       maintainVisibleContentPosition={{ autoscrollToTopThreshold: spacing.xxl }}

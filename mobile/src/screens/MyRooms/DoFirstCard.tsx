@@ -16,7 +16,7 @@ function describePriorityRoom(t: Translate, { room, beds }: PriorityRoom): strin
     beds.length > MAX_LISTED_LABELS
       ? t('common.bedCount', { count: beds.length })
       : beds.map((bed) => bed.label).join(', ');
-  return `${room.name} · ${bedsText}`;
+  return `${room.name}: ${bedsText}`;
 }
 
 type Props = { rooms: RoomView[]; onSelect: (roomId: string) => void };
@@ -41,7 +41,6 @@ export function DoFirstCard({ rooms, onSelect }: Props) {
       <View style={styles.chips}>
         {priorityRooms.map((entry) => (
           <View key={entry.room.id} style={styles.cell}>
-            {' '}
             <Chip
               size="large"
               icon={entry.beds.some(isToDo) ? 'flash' : 'checkmark-circle'}

@@ -1,13 +1,13 @@
 import type { RoomRequest } from '../../api/requests';
+import { REPORT_APPEARANCE, type Appearance } from '../../components/reports/reportAppearance';
 import { ReportRow } from '../../components/reports/ReportRow';
-import { AppText, Group, SectionHeader, type IconName } from '../../components/ui';
+import { AppText, Group, SectionHeader } from '../../components/ui';
 import { getUnsentWrites } from '../../domain/report';
 import { useRoomRequests } from '../../hooks/useRoomRequests';
 import { usePendingWrites } from '../../hooks/useWrites';
 import { useTranslation } from '../../locales';
-import type { Tone } from '../../theme';
 
-const STATUS_APPEARANCE: Record<RoomRequest['status'], { icon: IconName; tone: Tone }> = {
+const STATUS_APPEARANCE: Record<RoomRequest['status'], Appearance> = {
   pending: { icon: 'hourglass-outline', tone: 'warning' },
   approved: { icon: 'checkmark', tone: 'success' },
   rejected: { icon: 'close', tone: 'danger' },
@@ -31,7 +31,7 @@ export function MyRequests({ date }: { date: string }) {
         {unsentWrites.map((write) => (
           <ReportRow
             key={write.id}
-            icon="hand-left-outline"
+            {...REPORT_APPEARANCE.request}
             title={t('reports.request.title')}
             details={[formatTime(write.occurredAt), write.body.message]}
             write={write}

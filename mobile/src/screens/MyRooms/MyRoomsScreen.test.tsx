@@ -74,7 +74,7 @@ describe('the list', () => {
     const early = { state: 'earlyCheckin' } as const;
     await renderRooms({ beds: buildBeds({ A1: {}, A2: early, B1: { ...early, ...CLEAN } }) });
 
-    expect(within(screen.getByTestId('do-first')).getByText('Dorm 1 · A2')).toBeOnTheScreen();
+    expect(within(screen.getByTestId('do-first')).getByText('Dorm 1: A2')).toBeOnTheScreen();
   });
 
   it('collapses a finished room to the time of its last bed', async () => {
@@ -119,7 +119,7 @@ describe('the states', () => {
 
     await act(refreshBoard);
 
-    expect(screen.getByText('10 Jan · not up to date')).toBeOnTheScreen();
+    expect(screen.getByText('Not up to date, 10 Jan')).toBeOnTheScreen();
     expect(screen.getByText('Dorm 1')).toBeOnTheScreen();
   });
 

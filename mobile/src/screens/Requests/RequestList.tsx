@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 
 import type { RoomRequest, RoomRequestList } from '../../api/requests';
-import { FACT_SEPARATOR } from '../../components/board/bedText';
 import { Card, EmptyState, Group, IconCircle, ListRow, SectionHeader } from '../../components/ui';
 import { useTranslation } from '../../locales';
 import { spacing } from '../../theme';
@@ -53,7 +52,7 @@ function AnsweredRow({ request, onPress }: { request: RoomRequest; onPress: () =
     <ListRow
       leading={<IconCircle icon={icon} tone={tone} />}
       title={request.housekeeper.displayName}
-      subtitle={text + FACT_SEPARATOR + formatRecentTime(request.resolvedAt ?? request.occurredAt)}
+      subtitle={`${text}, ${formatRecentTime(request.resolvedAt ?? request.occurredAt)}`}
       onPress={onPress}
     />
   );

@@ -89,7 +89,7 @@ describe('approving', () => {
 
     await pressControl("Approve Maria's request");
 
-    expect(screen.getByText('4 to clean · Tom')).toBeOnTheScreen();
+    expect(screen.getByText('4 to clean, Tom')).toBeOnTheScreen();
   });
 
   it('finds a room beyond the listed ones by search', async () => {

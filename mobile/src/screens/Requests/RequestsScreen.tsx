@@ -3,8 +3,8 @@ import { useCallback } from 'react';
 import { NotificationPrompt } from '../../components/NotificationPrompt';
 import { SettingsButton } from '../../components/SettingsButton';
 import {
+  CardListSkeleton,
   FailedState,
-  ListSkeleton,
   PullToRefresh,
   Screen,
   ScreenHeader,
@@ -34,7 +34,7 @@ export function RequestsScreen({ navigation, route }: TabScreenProps<'Requests'>
         actions={<SettingsButton />}
       />
       <ScreenScroll refreshControl={<PullToRefresh onRefresh={refetch} />}>
-        {!data && (error ? <FailedState error={error} onRetry={refetch} /> : <ListSkeleton />)}
+        {!data && (error ? <FailedState error={error} onRetry={refetch} /> : <CardListSkeleton />)}
         {data && error && <StaleLine onRetry={refetch} />}
         {data && pendingCount === 0 && <NotificationPrompt />}
         {data && (

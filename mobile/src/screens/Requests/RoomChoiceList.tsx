@@ -1,6 +1,5 @@
 import { ActivityIndicator } from 'react-native';
 
-import { FACT_SEPARATOR } from '../../components/board/bedText';
 import { Group, Icon, ListRow } from '../../components/ui';
 import type { RoomView } from '../../domain/boardView';
 import { useTranslation, type Translate } from '../../locales';
@@ -13,7 +12,7 @@ const MAX_ROW_COUNT = 30;
 function describeChoice(t: Translate, { room, toDoCount, holders }: RoomChoice): string {
   const work = toDoCount > 0 && t('assign.toCleanCount', { count: toDoCount });
   const names = holders.map((person) => person.displayName).join(', ');
-  return [work, names || room.floor.name].filter(Boolean).join(FACT_SEPARATOR);
+  return [work, names || room.floor.name].filter(Boolean).join(', ');
 }
 
 type Props = RoomChoiceGroup & {

@@ -70,7 +70,7 @@ describe('for a manager', () => {
   it('shows a note with its bed, author, time and maintenance flag', async () => {
     renderRoom(buildDetail({ notes: [buildNote({ bedLabel: 'A1', maintenance: true })] }));
 
-    expect(await screen.findByText('Bed A1 · Maria · 09:30')).toBeOnTheScreen();
+    expect(await screen.findByText('Bed A1, Maria, 09:30')).toBeOnTheScreen();
     expect(screen.getByText('Needs maintenance')).toBeOnTheScreen();
   });
 
@@ -78,7 +78,7 @@ describe('for a manager', () => {
     const note = buildNote({ boardDate: '2027-01-08', occurredAt: '2027-01-08T09:00:00Z' });
     renderRoom(buildDetail({ notes: [note] }));
 
-    expect(await screen.findByText('Maria · 8 Jan, 09:00')).toBeOnTheScreen();
+    expect(await screen.findByText('Maria, 8 Jan, 09:00')).toBeOnTheScreen();
   });
 
   it("totals only today's extra time", async () => {
@@ -162,7 +162,7 @@ describe('for a housekeeper', () => {
     addNote({ roomId: 'room-1', text: 'The window is stuck' });
     renderRoom(buildDetail({ notes: [buildNote({ idempotencyKey: getQueuedWrites()[0]?.id })] }));
 
-    await screen.findByText('Maria · 09:30');
+    await screen.findByText('Maria, 09:30');
     expect(screen.getAllByText('The window is stuck')).toHaveLength(1);
   });
 

@@ -88,7 +88,7 @@ export function RoomDetailScreen({ navigation, route }: RootScreenProps<'RoomDet
     <Screen>
       <ScreenHeader
         title={name ?? t('roomDetail.title')}
-        subtitle={type && `${t(`building.roomTypes.${type}`)} · ${floorName}`}
+        subtitle={type && `${t(`building.roomTypes.${type}`)}, ${floorName}`}
         onBack={navigation.goBack}
       />
       <ScreenScroll

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { RoomDetail } from '../../api/roomDetail';
 import { describeNote } from '../../domain/describeNote';
+import { getNoteAppearance, REPORT_APPEARANCE } from '../../components/reports/reportAppearance';
 import { ReportRow } from '../../components/reports/ReportRow';
 import {
   AppText,
@@ -94,8 +95,7 @@ function NoteRow({ note, time }: { note: NoteEntry; time: string }) {
 
   return (
     <ReportRow
-      icon={maintenance ? 'construct-outline' : 'create-outline'}
-      tone={maintenance ? 'warning' : 'primary'}
+      {...getNoteAppearance(maintenance)}
       title={describeNote(t, note)}
       details={[
         bedLabel && t('roomDetail.notes.bed', { label: bedLabel }),
@@ -105,7 +105,7 @@ function NoteRow({ note, time }: { note: NoteEntry; time: string }) {
       photoUrl={note.photoUrl}
       write={note.write}
     >
-      {maintenance && <Tag tone="warning" label={t('reports.note.maintenance')} />}
+      {maintenance && <Tag tone="danger" label={t('reports.note.maintenance')} />}
     </ReportRow>
   );
 }
@@ -116,7 +116,7 @@ function ExtraTimeRow({ entry, time }: { entry: ExtraTimeEntry; time: string }) 
 
   return (
     <ReportRow
-      icon="timer-outline"
+      {...REPORT_APPEARANCE.extraTime}
       title={[duration, entry.reason].filter(Boolean).join(' – ')}
       details={[entry.author.displayName, time]}
       write={entry.write}

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
 import { updateHostel } from '../../api/account';
-import { LanguageField } from '../../components/LanguageField';
-import { ConfirmSheet } from '../../components/ui';
-import { useTranslation, type Language } from '../../locales';
+import { ChoiceRow, ConfirmSheet, Group } from '../../components/ui';
+import { LANGUAGE_NAMES, LANGUAGES, useTranslation, type Language } from '../../locales';
 import { setHostel } from '../../stores/setHostel';
 
 type Props = { language: Language; onClose: () => void };
@@ -21,11 +20,16 @@ export function DefaultLanguageSheet({ language, onClose }: Props) {
       onConfirm={() => updateHostel({ defaultLanguage }).then(setHostel)}
       onClose={onClose}
     >
-      <LanguageField
-        label={t('settings.language')}
-        value={defaultLanguage}
-        onChange={setDefaultLanguage}
-      />
+      <Group>
+        {LANGUAGES.map((option) => (
+          <ChoiceRow
+            key={option}
+            title={LANGUAGE_NAMES[option]}
+            isChecked={option === defaultLanguage}
+            onPress={() => setDefaultLanguage(option)}
+          />
+        ))}
+      </Group>
     </ConfirmSheet>
   );
 }

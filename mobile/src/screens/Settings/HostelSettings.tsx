@@ -13,7 +13,7 @@ import { TimeZoneSheet } from './TimeZoneSheet';
 
 /** The hostel's details. Only a manager can change them. */
 export function HostelSettings() {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const { user, hostel } = useAccount();
   const [openSheet, setOpenSheet] = useState<'name' | 'timeZone' | 'language' | null>(null);
   const closeSheet = () => setOpenSheet(null);
@@ -44,7 +44,7 @@ export function HostelSettings() {
           <ListRow
             icon="time-outline"
             title={t('settings.timeZone.title')}
-            value={getTimeZoneCity(hostel.timeZone)}
+            value={getTimeZoneCity(language, hostel.timeZone)}
             onPress={() => setOpenSheet('timeZone')}
           />
         )}

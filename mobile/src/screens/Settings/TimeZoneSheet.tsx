@@ -19,7 +19,10 @@ import {
 } from '../../locales';
 import { getServerTime } from '../../stores/clock';
 import { setHostel } from '../../stores/setHostel';
-import { getTimeZoneCity, searchTimeZones } from './timeZones';
+import { getTimeZoneCity, searchTimeZones, type TimeZoneMatch } from './timeZones';
+
+/** "GMT+1" */
+const UTC_OFFSET_PATTERN = 'O';
 
 type Props = { timeZone: string; onClose: () => void };
 
@@ -31,7 +34,9 @@ export function TimeZoneSheet({ timeZone, onClose }: Props) {
   const save = useMutation({ mutationFn: updateHostel, onSuccess: setHostel });
 
   const suggestedZones = [...new Set([timeZone, getDeviceTimeZone(), selectedZone])];
-  const zones = query.trim() ? searchTimeZones(query) : suggestedZones;
+  const matches: TimeZoneMatch[] = query.trim()
+    ? searchTimeZones(language, query)
+    : suggestedZones.map((zone) => ({ timeZone: zone }));
 
   return (
     <Sheet
@@ -43,7 +48,7 @@ export function TimeZoneSheet({ timeZone, onClose }: Props) {
         <>
           <ErrorNotice message={save.error && translateError(t, save.error)} />
           <Button
-            label={t('settings.timeZone.submit', { city: getTimeZoneCity(selectedZone) })}
+            label={t('settings.timeZone.submit', { city: getTimeZoneCity(language, selectedZone) })}
             isLoading={save.isPending}
             onPress={() => save.mutate({ timeZone: selectedZone }, { onSuccess: onClose })}
           />
@@ -56,18 +61,23 @@ export function TimeZoneSheet({ timeZone, onClose }: Props) {
         placeholder={t('settings.timeZone.search')}
       />
       <Group>
-        {zones.map((zone) => (
-          <ChoiceRow
-            key={zone}
-            title={getTimeZoneCity(zone)}
-            subtitle={zone}
-            value={createDateFormatters(language, zone).formatTime(now)}
-            isChecked={zone === selectedZone}
-            onPress={() => setSelectedZone(zone)}
-          />
-        ))}
+        {matches.map(({ timeZone: zone, matchedName }) => {
+          const { formatPattern, formatTime } = createDateFormatters(language, zone);
+          return (
+            <ChoiceRow
+              key={zone}
+              title={getTimeZoneCity(language, zone)}
+              subtitle={[formatPattern(now, UTC_OFFSET_PATTERN), matchedName]
+                .filter(Boolean)
+                .join(', ')}
+              value={formatTime(now)}
+              isChecked={zone === selectedZone}
+              onPress={() => setSelectedZone(zone)}
+            />
+          );
+        })}
       </Group>
-      {zones.length === 0 && (
+      {matches.length === 0 && (
         <EmptyState
           icon="search"
           title={t('settings.timeZone.noMatch')}

@@ -6,13 +6,27 @@ test.each([
   ['its country', 'italy', 'Europe/Rome'],
   ['a name with accents', 'São Paulo', 'America/Sao_Paulo'],
 ])('a zone is found by %s', (_case, query, expected) => {
-  expect(searchTimeZones(query)).toContain(expected);
+  expect(searchTimeZones('en', query).map(({ timeZone }) => timeZone)).toContain(expected);
 });
 
 test('a zone whose city starts with the query comes first', () => {
-  expect(searchTimeZones('rom')[0]).toBe('Europe/Rome');
+  expect(searchTimeZones('en', 'rom')[0]?.timeZone).toBe('Europe/Rome');
+});
+
+test('a zone is found by the translated name of its city', () => {
+  expect(searchTimeZones('it', 'londra')).toEqual([{ timeZone: 'Europe/London' }]);
+});
+
+test('a zone that is found by another city names that city', () => {
+  expect(searchTimeZones('en', 'milan')).toEqual([
+    { timeZone: 'Europe/Rome', matchedName: 'Milan' },
+  ]);
+});
+
+test('the city of a zone is translated', () => {
+  expect(getTimeZoneCity('es', 'Europe/Lisbon')).toBe('Lisboa');
 });
 
 test('a zone is displayed as its city', () => {
-  expect(getTimeZoneCity('America/Argentina/Buenos_Aires')).toBe('Buenos Aires');
+  expect(getTimeZoneCity('en', 'America/Argentina/Buenos_Aires')).toBe('Buenos Aires');
 });

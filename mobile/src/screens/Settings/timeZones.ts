@@ -2,12 +2,20 @@ import { tzOffset } from '@date-fns/tz';
 import { rawTimeZones } from '@vvo/tzdb';
 
 import { normalizeSearchText } from '../../domain/searchText';
+import { translateCityName, type Language } from '../../locales';
 
 const MAX_RESULT_COUNT = 30;
 
+export type TimeZoneMatch = {
+  timeZone: string;
+  /** The other city or the country that matched, when the zone's own city did not. */
+  matchedName?: string;
+};
+
 /** Returns "Buenos Aires" for "America/Argentina/Buenos_Aires". */
-export function getTimeZoneCity(timeZone: string): string {
-  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+export function getTimeZoneCity(language: Language, timeZone: string): string {
+  const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  return translateCityName(language, city);
 }
 
 /** An older phone lacks the newest zones, and could not display their times. */
@@ -16,19 +24,24 @@ function isKnownToPhone(timeZone: string): boolean {
 }
 
 /** Returns the zones whose name, country or main cities contain `query`, city names first. */
-export function searchTimeZones(query: string): string[] {
+export function searchTimeZones(language: Language, query: string): TimeZoneMatch[] {
   const searchText = normalizeSearchText(query);
-  const startsWithQuery = (name: string) =>
-    normalizeSearchText(getTimeZoneCity(name)).startsWith(searchText);
+  const containsQuery = (text: string) => normalizeSearchText(text).includes(searchText);
+  const startsWithQuery = ({ timeZone }: TimeZoneMatch) =>
+    normalizeSearchText(getTimeZoneCity(language, timeZone)).startsWith(searchText);
 
   return rawTimeZones
-    .filter(({ name, countryName, mainCities }) =>
-      [name, getTimeZoneCity(name), countryName, ...mainCities].some((text) =>
-        normalizeSearchText(text).includes(searchText),
-      ),
-    )
-    .map(({ name }) => name)
-    .filter(isKnownToPhone)
+    .flatMap(({ name: timeZone, countryName, mainCities }): TimeZoneMatch[] => {
+      const ownNames = [
+        timeZone,
+        getTimeZoneCity('en', timeZone),
+        getTimeZoneCity(language, timeZone),
+      ];
+      if (ownNames.some(containsQuery)) return [{ timeZone }];
+      const matchedName = [...mainCities, countryName].find(containsQuery);
+      return matchedName ? [{ timeZone, matchedName }] : [];
+    })
+    .filter(({ timeZone }) => isKnownToPhone(timeZone))
     .sort((first, second) => Number(startsWithQuery(second)) - Number(startsWithQuery(first)))
     .slice(0, MAX_RESULT_COUNT);
 }

@@ -2,7 +2,7 @@ import { Avatar, ChoiceRow, Group, Sheet } from '../../components/ui';
 import type { BedGroup } from '../../domain/bedGroups';
 import type { PersonShare } from '../../domain/split';
 import { useTranslation } from '../../locales';
-import { getShareTexts } from './shareText';
+import { describeShare } from './shareText';
 
 type Props = {
   group: BedGroup;
@@ -26,7 +26,7 @@ export function MoveRoomSheet({ group, currentPersonId, shares, onMove, onClose 
           <ChoiceRow
             key={share.person.id}
             title={share.person.displayName}
-            {...getShareTexts(t, share)}
+            subtitle={describeShare(t, share)}
             leading={<Avatar name={share.person.displayName} />}
             isChecked={share.person.id === currentPersonId}
             onPress={() => {

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Person } from '../../api/types';
-import { FACT_SEPARATOR } from '../../components/board/bedText';
 import {
   AppText,
   Avatar,
@@ -15,7 +14,7 @@ import { getBeds, type BedGroup } from '../../domain/bedGroups';
 import type { PersonShare } from '../../domain/split';
 import { useTranslation } from '../../locales';
 import { radius, sizes, spacing } from '../../theme';
-import { getShareTexts } from './shareText';
+import { describeShare } from './shareText';
 
 type Props = {
   person: Person;
@@ -30,14 +29,14 @@ type Props = {
 export function ShareCard({ person, share, isLoading, onToggle, onPressRoom }: Props) {
   const { t } = useTranslation();
   const heldCount = share ? getBeds(share.allGroups).length - getBeds(share.newGroups).length : 0;
+  const shareText = share && !isLoading ? describeShare(t, share) : undefined;
 
   return (
     <Card style={styles.card} testID={`share-${person.displayName}`}>
       <ChoiceRow
         role="checkbox"
         title={person.displayName}
-        subtitle={share ? undefined : t('assign.split.offShift')}
-        {...(share && !isLoading && getShareTexts(t, share))}
+        subtitle={share ? shareText : t('assign.split.offShift')}
         titleColor={share ? 'text' : 'textSecondary'}
         leading={
           <Avatar
@@ -61,11 +60,7 @@ export function ShareCard({ person, share, isLoading, onToggle, onPressRoom }: P
           {share.newGroups.map((group) => (
             <Chip
               key={group.room.id}
-              label={
-                group.room.name +
-                FACT_SEPARATOR +
-                t('common.bedCount', { count: group.beds.length })
-              }
+              label={`${group.room.name}, ${t('common.bedCount', { count: group.beds.length })}`}
               onPress={() => onPressRoom(group)}
             />
           ))}

@@ -54,8 +54,8 @@ test("the proposal shows each person's total and rooms", async () => {
 
   const card = within(await screen.findByTestId('share-Maria'));
 
-  expect(await card.findByRole('button', { name: 'Dorm 1 · 2 beds' })).toBeOnTheScreen();
-  expect(card.getByRole('checkbox', { name: 'Maria, Ground floor, 2 beds' })).toBeChecked();
+  expect(await card.findByRole('button', { name: 'Dorm 1, 2 beds' })).toBeOnTheScreen();
+  expect(card.getByRole('checkbox', { name: 'Maria, 2 beds, Ground floor' })).toBeChecked();
 });
 
 test('a total includes the beds that the person already holds', async () => {
@@ -63,7 +63,7 @@ test('a total includes the beds that the person already holds', async () => {
 
   await openSplit({}, { ...BOARD, assignments });
 
-  expect(await screen.findByRole('checkbox', { name: /^Tom.*2 beds$/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('checkbox', { name: /^Tom, 2 beds/ })).toBeOnTheScreen();
 });
 
 test('saving sends the split once and returns to Today', async () => {
@@ -77,7 +77,7 @@ test('saving sends the split once and returns to Today', async () => {
 
 test('a moved room is saved with its new person', async () => {
   const getSavedSplits = await openSplit();
-  await pressControl('Dorm 2 · 1 bed');
+  await pressControl('Dorm 2, 1 bed');
   await pressControl(/^Maria/, 'radio');
 
   await save();
@@ -93,18 +93,18 @@ test('taking someone off shift proposes again without them', async () => {
 
   await pressControl(/^Tom/, 'checkbox');
 
-  expect(await screen.findByRole('checkbox', { name: /^Maria.*3 beds$/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('checkbox', { name: /^Maria, 3 beds/ })).toBeOnTheScreen();
 });
 
 test('who is on shift is remembered', async () => {
   await openSplit();
   await pressControl(/^Tom/, 'checkbox');
-  await screen.findByRole('checkbox', { name: /^Maria.*3 beds$/ });
+  await screen.findByRole('checkbox', { name: /^Maria, 3 beds/ });
   screen.unmount();
 
   await openSplit();
 
-  await screen.findByRole('checkbox', { name: /^Maria.*3 beds$/ });
+  await screen.findByRole('checkbox', { name: /^Maria, 3 beds/ });
   expect(screen.getByRole('checkbox', { name: 'Tom, Not on shift' })).not.toBeChecked();
 });
 
@@ -132,17 +132,17 @@ test('Retry fetches a proposal that failed', async () => {
 
   await pressControl('Retry');
 
-  expect(await screen.findByRole('button', { name: 'Dorm 1 · 2 beds' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Dorm 1, 2 beds' })).toBeOnTheScreen();
 });
 
 test('a failed save says why and keeps the moves', async () => {
   await openSplit();
-  await pressControl('Dorm 2 · 1 bed');
+  await pressControl('Dorm 2, 1 bed');
   await pressControl(/^Maria/, 'radio');
   stubApi({});
 
   await save();
 
   expect(await screen.findByText(/^Can't reach the server/)).toBeOnTheScreen();
-  expect(screen.getByRole('checkbox', { name: /^Maria.*3 beds$/ })).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: /^Maria, 3 beds/ })).toBeOnTheScreen();
 });

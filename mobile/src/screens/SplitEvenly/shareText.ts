@@ -3,10 +3,8 @@ import { getBeds } from '../../domain/bedGroups';
 import type { PersonShare } from '../../domain/split';
 import type { Translate } from '../../locales';
 
-/** Returns the floors and the bed total of `share`, as the props of a row. */
-export function getShareTexts(t: Translate, { allGroups }: PersonShare) {
-  return {
-    subtitle: describeFloors(t, allGroups),
-    value: t('common.bedCount', { count: getBeds(allGroups).length }),
-  };
+/** "6 beds, Second floor" */
+export function describeShare(t: Translate, { allGroups }: PersonShare): string {
+  const total = t('common.bedCount', { count: getBeds(allGroups).length });
+  return [total, describeFloors(t, allGroups)].filter(Boolean).join(', ');
 }

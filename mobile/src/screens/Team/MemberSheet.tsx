@@ -30,7 +30,7 @@ export function MemberSheet({ user, onPasswordReset, onClose }: Props) {
     <>
       <Sheet
         title={name}
-        subtitle={`${t(`common.roles.${user.role}`)} · ${getLogin(user)}`}
+        subtitle={`${t(`common.roles.${user.role}`)}, ${getLogin(user)}`}
         closeLabel={t('common.done')}
         onClose={onClose}
       >

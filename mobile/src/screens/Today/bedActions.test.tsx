@@ -51,7 +51,7 @@ describe('bed menu', () => {
   test('says who cleaned the bed and when', () => {
     openBedMenu(CLEANED);
 
-    expect(screen.getByText('Dorm 1 · Cleaned by Maria at 10:12')).toBeOnTheScreen();
+    expect(screen.getByText('Dorm 1, Cleaned by Maria at 10:12')).toBeOnTheScreen();
   });
 
   test('"Already clean" writes nothing for a bed that ended yesterday dirty until confirmed', async () => {
