@@ -59,6 +59,32 @@ def test_sideways_photo_is_stored_upright(manager):
     assert image.getpixel((400, 10)) == (255, 255, 255)
 
 
+def test_photo_with_a_malformed_exif_tag_is_stored_upright(manager):
+    orientation_entry = struct.pack(">HHIH2x", ExifTags.Base.Orientation, 3, 1, 6)
+    # XResolution must be a rational number; type 2 is text.
+    resolution_entry = struct.pack(">HHI4s", ExifTags.Base.XResolution, 2, 3, b"72")
+    directory = struct.pack(">H", 2) + orientation_entry + resolution_entry + bytes(4)
+    exif = b"Exif\0\0MM\0*" + struct.pack(">I", 8) + directory
+
+    assert store_image(manager, Image.new("RGB", (64, 48)), "WEBP", exif=exif).size == (48, 64)
+
+
+@pytest.mark.parametrize(
+    "directory",
+    [
+        pytest.param(b"\0", id="truncated"),
+        pytest.param(
+            struct.pack(">IHHHII4x", 8, 1, ExifTags.Base.Orientation, 5, 1, 999),
+            id="value past the end",
+        ),
+    ],
+)
+def test_image_with_an_unreadable_orientation_is_refused(manager, directory):
+    content = encode_image(None, "WEBP", exif=b"Exif\0\0MM\0*" + directory)
+
+    assert get_error(request_upload(manager, content)) == (422, "invalid_image")
+
+
 def test_location_and_comment_are_removed(manager):
     exif = Image.Exif()
     exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (41.0, 53.0, 24.0)}

@@ -1,9 +1,10 @@
 """Checks an uploaded image and re-encodes it."""
 
+import struct
 from io import BytesIO
 from typing import IO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from topsheet import limits
 from topsheet.errors import ApiError, ErrorCode, check_limit
@@ -21,16 +22,20 @@ def reencode_image(stream: IO[bytes]) -> bytes:
         with Image.open(stream, formats=ACCEPTED_FORMATS) as image:
             _check_size(*image.size)
             image.thumbnail((limits.IMAGE_SIDE_PIXELS, limits.IMAGE_SIDE_PIXELS))
-            upright_image = ImageOps.exif_transpose(image).convert("RGBA")
+            orientation = image.getexif().get(ExifTags.Base.Orientation)
+            pixels = image.convert("RGBA")
     # Pillow's decoders report a damaged file with any of these.
-    except (OSError, SyntaxError, ValueError) as error:
+    except (IndexError, OSError, SyntaxError, ValueError, struct.error) as error:
         raise ApiError(
             422, ErrorCode.INVALID_IMAGE, "file is not a complete JPEG, PNG or WebP image."
         ) from error
 
     # A new image receives only the pixels. Transparent areas become white.
-    canvas = Image.new("RGB", upright_image.size, "white")
-    canvas.paste(upright_image, mask=upright_image)
+    canvas = Image.new("RGB", pixels.size, "white")
+    canvas.paste(pixels, mask=pixels)
+    # On the upload itself, `exif_transpose` would serialize every tag and fail on a malformed one.
+    canvas.getexif()[ExifTags.Base.Orientation] = orientation
+    ImageOps.exif_transpose(canvas, in_place=True)
     output = BytesIO()
     canvas.save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()
