@@ -52,6 +52,18 @@ def test_undone_cleaning_does_not_count(manager, housekeeper, assigned_room):
     assert get_cleaned_beds(manager) == {"Maria": ["A2"]}
 
 
+def test_superseded_undo_still_cancels_the_cleaning(manager, housekeeper, assigned_room, clock):
+    bed_id = assigned_room.bed_ids[0]
+    housekeeper.clean_beds([bed_id])
+    undone_at = get_now().isoformat()
+    clock.shift(timedelta(minutes=5))
+    manager.write_bed(bed_id, cleanStatus="pending")
+
+    housekeeper.write_bed(bed_id, cleanStatus="pending", occurredAt=undone_at)
+
+    assert get_cleaned_beds(manager) == {}
+
+
 def test_bed_cleaned_again_counts_once(manager, housekeeper, assigned_room):
     for clean_status in ("clean", "pending", "clean"):
         housekeeper.write_bed(assigned_room.bed_ids[0], cleanStatus=clean_status)

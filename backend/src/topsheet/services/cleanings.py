@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import Subquery, func, or_, select
+from sqlalchemy import Subquery, and_, func, or_, select
 from sqlalchemy.dialects.postgresql import distinct_on
 
 from topsheet.extensions import db
@@ -49,6 +49,9 @@ def _select_cleaning_events(hostel: Hostel, first_day: date, last_day: date) -> 
     So an undo cancels it, and a manager's "Clean again" does not hide who cleaned the bed first.
     An expired write, which arrived after its day had ended, counts for that day.
     """
+    is_superseded_undo = and_(
+        BedEvent.outcome == WriteOutcome.SUPERSEDED, BedEvent.clean_status == CleanStatus.PENDING
+    )
     last_events = (
         select(
             BedEvent.board_date,
@@ -60,7 +63,10 @@ def _select_cleaning_events(hostel: Hostel, first_day: date, last_day: date) -> 
         .where(
             BedEvent.hostel_id == hostel.id,
             BedEvent.board_date.between(first_day, last_day),
-            BedEvent.outcome.in_([WriteOutcome.APPLIED, WriteOutcome.EXPIRED]),
+            or_(
+                BedEvent.outcome.in_([WriteOutcome.APPLIED, WriteOutcome.EXPIRED]),
+                is_superseded_undo,
+            ),
             or_(BedEvent.clean_status.is_not(None), BedEvent.is_unused),
         )
         .ext(distinct_on(BedEvent.bed_id, BedEvent.board_date, BedEvent.author_id))
