@@ -76,6 +76,33 @@ def test_assigning_again_without_instructions_keeps_them(hostel, housekeeper, ro
     assert [item["instructions"] for item in get_assignments(housekeeper)] == ["Mop the floor"]
 
 
+def test_instructions_follow_the_beds_to_their_next_holder(hostel, housekeeper, colleague, room):
+    hostel.assign(housekeeper, room, instructions="Mop the floor")
+
+    hostel.assign(colleague, room)
+
+    assert [item["instructions"] for item in get_assignments(colleague)] == ["Mop the floor"]
+
+
+def test_next_holder_keeps_their_own_instructions(hostel, housekeeper, colleague, room):
+    hostel.assign(housekeeper, room, room.bed_ids[:2], instructions="Mop the floor")
+    hostel.assign(colleague, room, room.bed_ids[2:], instructions="Air the room")
+
+    hostel.assign(colleague, room)
+
+    assert [item["instructions"] for item in get_assignments(colleague)] == ["Air the room"]
+
+
+def test_empty_instructions_clear_those_of_the_previous_holder(
+    hostel, housekeeper, colleague, room
+):
+    hostel.assign(housekeeper, room, instructions="Mop the floor")
+
+    hostel.assign(colleague, room, instructions="")
+
+    assert [item["instructions"] for item in get_assignments(colleague)] == [None]
+
+
 def test_bed_can_return_to_its_first_holder(hostel, housekeeper, colleague, assigned_room):
     hostel.assign(colleague, assigned_room, assigned_room.bed_ids[:1])
 

@@ -63,7 +63,8 @@ def assign_beds(
 ) -> list[Assignment]:
     """Move the selected beds to one housekeeper, and notify everyone whose work changed.
 
-    `instructions` of `None` keeps those of an existing assignment, and "" clears them.
+    `instructions` of `None` keeps the housekeeper's own or else those of the beds' previous
+    holder, and "" clears them.
     """
     check_housekeepers(write.hostel, [housekeeper_id])
     bed_ids_by_room = _resolve_selections(write.hostel, selections)
@@ -73,6 +74,9 @@ def assign_beds(
     other_assignments = [a for a in open_assignments if a.housekeeper_id != housekeeper_id]
     selected_bed_ids = set().union(*bed_ids_by_room.values())
     reduced_assignments = _release_beds(write, other_assignments, selected_bed_ids)
+    previous_instructions = {
+        a.room_id: a.instructions for a in reduced_assignments if a.instructions
+    }
 
     assignments = []
     for room_id, bed_ids in bed_ids_by_room.items():
@@ -82,6 +86,8 @@ def assign_beds(
         assignment.is_whole_room |= room_id in whole_room_ids
         if instructions is not None:
             assignment.instructions = instructions or None
+        elif assignment.instructions is None:
+            assignment.instructions = previous_instructions.get(room_id)
         _add_beds(write, assignment, set(bed_ids) - set(assignment.held_bed_ids))
         assignments.append(assignment)
 
