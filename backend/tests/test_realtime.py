@@ -51,6 +51,12 @@ def test_building_edit_tells_phones_to_refetch(manager, housekeeper, assigned_ro
     assert events.get_names(housekeeper) == ["board.changed"]
 
 
+def test_renamed_bed_tells_phones_to_refetch(manager, housekeeper, assigned_room, events):
+    manager.put(f"/beds/{assigned_room.bed_ids[0]}/label", {"label": "Window"})
+
+    assert "board.changed" in events.get_names(housekeeper)
+
+
 def test_signed_out_session_receives_nothing(manager, housekeeper, assigned_room, events):
     housekeeper.post("/auth/logout")
 

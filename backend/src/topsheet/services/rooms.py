@@ -85,6 +85,8 @@ def rename_bed(write: HostelWrite, bed_id: UUID, label: str) -> Bed:
     _check_bed_labels(other_beds, [label], field="label")
     bed.label = label
     write.record_bed_change(bed)
+    # Notes, tickets and inbox entries show the label too.
+    write.emit(EventName.BOARD_CHANGED, EVERYONE)
     return bed
 
 
