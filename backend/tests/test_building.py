@@ -139,3 +139,15 @@ def test_floors_are_limited(manager, monkeypatch):
 @pytest.mark.parametrize(("length", "expected_status"), [(60, 201), (61, 422)])
 def test_name_length_counts_characters_of_any_script(hostel, length, expected_status):
     assert request_room(hostel, "宿" * length).status_code == expected_status
+
+
+def test_name_of_only_invisible_characters_is_refused(manager):
+    body = {"name": "\N{ZERO WIDTH SPACE} \N{LEFT-TO-RIGHT MARK}"}
+
+    assert manager.get_error("POST", "/floors", body) == (422, "validation_failed")
+
+
+def test_name_keeps_the_joiner_of_an_emoji(manager):
+    name = "Kitchen \N{WOMAN}\N{ZERO WIDTH JOINER}\N{COOKING}"
+
+    assert manager.post("/floors", {"name": name})["name"] == name

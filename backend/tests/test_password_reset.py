@@ -140,6 +140,10 @@ def test_code_replaces_the_password(app, email, code):
     assert sign_in(app, email, PASSWORD).status_code == 401
 
 
+def test_code_may_be_typed_in_groups(app, email, code):
+    assert confirm_code(app, email, f"{code[:4]} {code[4:]}").status_code == 200
+
+
 def test_code_signs_the_manager_in(app, manager, email, code):
     session = confirm_code(app, email, code).json
 

@@ -23,6 +23,13 @@ def test_code_and_username_are_trimmed_and_case_insensitive(hostel, anonymous, h
     assert anonymous.post(LOGIN_PATH, body)["user"]["id"] == housekeeper.id
 
 
+def test_invisible_marks_of_a_pasted_login_are_ignored(hostel, anonymous, housekeeper):
+    code = f"\N{LEFT-TO-RIGHT EMBEDDING}{hostel.code}\N{POP DIRECTIONAL FORMATTING}"
+    body = {"code": code, "username": "\N{ZERO WIDTH SPACE} maria.k", "password": PASSWORD}
+
+    assert anonymous.post(LOGIN_PATH, body)["user"]["id"] == housekeeper.id
+
+
 def test_each_wrong_field_gets_the_same_response(hostel, anonymous):
     body = {"code": hostel.code, "username": "maria.k", "password": PASSWORD}
 

@@ -3,7 +3,7 @@ from marshmallow import fields
 from topsheet.extensions import get_config
 from topsheet.models import Language, Plan, Role
 from topsheet.schemas.base import ResponseSchema, Schema
-from topsheet.schemas.fields import Choice, HostelCode, Name, TimeZone
+from topsheet.schemas.fields import Choice, Code, Name, TimeZone
 
 
 class HostelSchema(ResponseSchema):
@@ -57,4 +57,4 @@ class HostelUpdateSchema(Schema):
 
 
 class DeletionRequestSchema(Schema):
-    hostel_code = HostelCode(required=True)
+    hostel_code = Code(required=True)

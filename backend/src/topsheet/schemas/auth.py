@@ -3,7 +3,7 @@ from marshmallow import fields
 from topsheet.models import Language
 from topsheet.schemas.account import AccountSchema
 from topsheet.schemas.base import Schema
-from topsheet.schemas.fields import Choice, Email, HostelCode, Login, Name, Password, TimeZone
+from topsheet.schemas.fields import Choice, Code, Email, Login, Name, Password, TimeZone
 
 
 class SignUpSchema(Schema):
@@ -21,7 +21,7 @@ class ManagerSignInSchema(Schema):
 
 
 class HousekeeperSignInSchema(Schema):
-    code = HostelCode(required=True)
+    code = Code(required=True)
     username = Login(required=True)
     password = Password(min_length=1, required=True)
 

@@ -17,6 +17,11 @@ UNSTORABLE_CHARACTERS = re.compile(r"[\x00\ud800-\udfff]")
 get_time_zone_names = cache(available_timezones)
 
 
+def remove_invisible_characters(text: str) -> str:
+    """Remove format characters, such as the direction marks that pasted text can carry."""
+    return "".join(character for character in text if unicodedata.category(character) != "Cf")
+
+
 class Choice(fields.Enum[Any]):
     """A member of a string enum, written as its value."""
 
@@ -50,7 +55,8 @@ class Name(Text):
         super().__init__(1, max_length, **kwargs)
 
     def normalize_text(self, text: str) -> str:
-        return " ".join(text.split())
+        # Some scripts and emoji need their joiners, so a name that shows anything keeps them.
+        return " ".join(text.split()) if remove_invisible_characters(text).strip() else ""
 
 
 class Password(Text):
@@ -68,7 +74,7 @@ class Login(Text):
         super().__init__(1, limits.EMAIL_LENGTH, **kwargs)
 
     def normalize_text(self, text: str) -> str:
-        return text.strip().lower()
+        return remove_invisible_characters(text).strip().lower()
 
 
 class Email(Login):
@@ -83,9 +89,11 @@ class Username(Login):
         super().__init__(validate=format_validator, **kwargs)
 
 
-class HostelCode(Name):
+class Code(Name):
+    """A hostel code or a password reset code, in upper case and without white space."""
+
     def normalize_text(self, text: str) -> str:
-        return "".join(text.split()).upper()
+        return "".join(remove_invisible_characters(text).split()).upper()
 
 
 class TimeZone(Name):

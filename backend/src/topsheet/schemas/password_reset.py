@@ -1,5 +1,5 @@
 from topsheet.schemas.base import Schema
-from topsheet.schemas.fields import Email, Name, Password
+from topsheet.schemas.fields import Code, Email, Password
 
 
 class PasswordResetRequestSchema(Schema):
@@ -7,5 +7,5 @@ class PasswordResetRequestSchema(Schema):
 
 
 class PasswordResetConfirmationSchema(PasswordResetRequestSchema):
-    code = Name(required=True)
+    code = Code(required=True)
     new_password = Password(required=True)
