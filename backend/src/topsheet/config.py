@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from pathlib import Path
 
 from sqlalchemy import URL, make_url
+from sqlalchemy.exc import ArgumentError
 
 REQUIRED_VARIABLES = (
     "DATABASE_URL",
@@ -43,13 +44,18 @@ def load_config(environment: Mapping[str, str]) -> Config:
     if len(environment["SECRET_KEY"]) < MIN_SECRET_KEY_LENGTH:
         raise SystemExit(f"SECRET_KEY must have at least {MIN_SECRET_KEY_LENGTH} characters.")
 
+    proxy_count = environment.get("TRUSTED_PROXY_COUNT") or "0"
+    if not proxy_count.isdecimal():
+        raise SystemExit("TRUSTED_PROXY_COUNT must be an integer of 0 or more.")
+    database_url = _parse_url("DATABASE_URL", environment["DATABASE_URL"])
+
     return Config(
-        database_url=make_url(environment["DATABASE_URL"]).set(drivername="postgresql+psycopg"),
+        database_url=database_url.set(drivername="postgresql+psycopg"),
         redis_url=environment["REDIS_URL"],
-        redis_namespace=environment.get("REDIS_NAMESPACE", "topsheet"),
+        redis_namespace=environment.get("REDIS_NAMESPACE") or "topsheet",
         secret_key=environment["SECRET_KEY"],
         media_directory=Path(environment["MEDIA_DIRECTORY"]).resolve(),
-        trusted_proxy_count=int(environment.get("TRUSTED_PROXY_COUNT", "0")),
+        trusted_proxy_count=int(proxy_count),
         contact_email=environment["CONTACT_EMAIL"],
         mail_sender=environment.get("MAIL_SENDER") or environment["CONTACT_EMAIL"],
         smtp_url=_parse_smtp_url(environment["SMTP_URL"]),
@@ -60,5 +66,13 @@ def _parse_smtp_url(text: str) -> URL:
     prefixes = tuple(f"{scheme}://" for scheme in DEFAULT_SMTP_PORTS)
     if not text.startswith(prefixes):
         raise SystemExit(f"SMTP_URL must start with one of {', '.join(prefixes)}.")
-    url = make_url(text)
+    url = _parse_url("SMTP_URL", text)
     return url.set(port=url.port or DEFAULT_SMTP_PORTS[url.drivername])
+
+
+def _parse_url(variable_name: str, text: str) -> URL:
+    try:
+        return make_url(text)
+    except (ArgumentError, ValueError):
+        # The value and the cause can hold a password.
+        raise SystemExit(f"{variable_name} is not a valid URL.") from None
