@@ -1,9 +1,13 @@
 """Push tokens and the push task. The end-to-end tests run the task in a real worker."""
 
+from functools import partial
 from uuid import uuid4
 
 import pytest
 
+from tests.support.concurrency import run_concurrently
+from tests.support.database import load_rows
+from topsheet.models import UserSession
 from topsheet.services import transaction
 from topsheet.tasks.push import send_push
 
@@ -113,6 +117,15 @@ def test_token_belongs_to_whoever_registered_it_last(
     hostel.assign(colleague, room)
 
     assert (get_pushes(housekeeper), get_pushes(colleague)) == ([], ["assigned"])
+
+
+def test_parallel_registrations_leave_the_token_with_one_session(app, hostel, housekeeper):
+    phones = [hostel.sign_in() for _ in range(6)]
+    token = str(uuid4())
+
+    run_concurrently(*(partial(register_token, phone, token) for phone in phones))
+
+    assert len(load_rows(app, UserSession, push_token=token)) == 1
 
 
 def test_registering_again_keeps_the_token(manager, housekeeper, get_pushes):

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import func, select, update
 
 from topsheet.clock import get_now
 from topsheet.extensions import db
@@ -14,6 +14,8 @@ from topsheet.schemas.notification import NotificationSchema
 
 def register_push_token(session: UserSession, token: str) -> None:
     """Move `token` to `session`, so that a shared phone notifies whoever signed in last."""
+    # The sessions may belong to different hostels, so the lock is on the token.
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(token))))
     db.session.execute(update(UserSession).filter_by(push_token=token).values(push_token=None))
     db.session.execute(update(UserSession).filter_by(id=session.id).values(push_token=token))
     db.session.commit()
