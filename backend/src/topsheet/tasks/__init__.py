@@ -1,6 +1,7 @@
 """Celery tasks. They take ids, and load the rows when they run."""
 
 from celery import Celery
+from celery.schedules import crontab
 from flask import Flask
 
 TASK_MODULES = [
@@ -10,11 +11,12 @@ TASK_MODULES = [
     "topsheet.tasks.password_reset",
     "topsheet.tasks.push",
 ]
-HOUR_SECONDS = 3600
+# By the clock, because an interval starts again whenever beat restarts.
+HOURLY = crontab(minute=0)
 PERIODIC_TASKS = {
-    "delete_expired_sign_in_data": HOUR_SECONDS,
-    "delete_unreferenced_uploads": HOUR_SECONDS,
-    "erase_requested_data": HOUR_SECONDS,
+    "delete_expired_sign_in_data": HOURLY,
+    "delete_unreferenced_uploads": HOURLY,
+    "erase_requested_data": HOURLY,
 }
 
 
@@ -23,6 +25,6 @@ def get_celery(app: Flask) -> Celery:
     celery: Celery = app.extensions["celery"]
     celery.conf.imports = TASK_MODULES
     celery.conf.beat_schedule = {
-        name: {"task": name, "schedule": seconds} for name, seconds in PERIODIC_TASKS.items()
+        name: {"task": name, "schedule": schedule} for name, schedule in PERIODIC_TASKS.items()
     }
     return celery
