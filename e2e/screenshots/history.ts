@@ -1,4 +1,4 @@
-import { shiftDate } from '../../mobile/src/screens/History/calendarDates';
+import { shiftDate } from '../../mobile/src/domain/calendarDates';
 import { openHostelScreen } from '../support/navigation';
 import { failRequests, holdRequests } from '../support/requestStates';
 import { expect, test } from '../support/screenshotFixtures';

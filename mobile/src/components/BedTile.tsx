@@ -2,6 +2,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { preventHyphenBreak } from '../domain/text';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useTranslation } from '../locales';
 import { createStyles, radius, sizes, spacing, tones } from '../theme';
@@ -107,11 +108,6 @@ export const BedTile = memo(function BedTile({
     </PressableScale>
   );
 });
-
-/** Keeps "check-in" and "check-out" on one line, with a non-breaking hyphen. */
-function preventHyphenBreak(caption: string): string {
-  return caption.replace(/(check)-/i, '$1\u2011');
-}
 
 function SelectionRing() {
   const styles = useStyles();

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { cancelHostelDeletion } from '../api/deletion';
 import { useAccount } from '../hooks/useAccount';
 import { translateError, useTranslation } from '../locales';
-import { setHostel } from '../stores/setHostel';
+import { setHostel } from '../stores/sessionStore';
 import { Button, Card, Notice, showToast } from './ui';
 
 /** Shows managers the date on which the hostel will be erased, and lets them cancel. */

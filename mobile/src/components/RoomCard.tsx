@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { joinFacts } from '../domain/text';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useTranslation } from '../locales';
 import { sizes, spacing, TOUCH_SLOP } from '../theme';
@@ -94,7 +95,7 @@ function RoomHeader({
   return (
     <Pressable
       role={onPress ? pressableRole : 'heading'}
-      aria-label={[name, progressText, trailingLabel].filter(Boolean).join(', ')}
+      aria-label={joinFacts(name, progressText, trailingLabel)}
       aria-checked={isSelected}
       hitSlop={TOUCH_SLOP}
       onPress={onPress && (() => onPress())}

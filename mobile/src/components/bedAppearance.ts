@@ -1,4 +1,5 @@
 import type { BedState, CleanStatus } from '../api/types';
+import { joinFacts } from '../domain/text';
 import type { Translate } from '../locales';
 import type { Tone } from '../theme';
 import type { IconName } from './ui';
@@ -57,6 +58,6 @@ export function getBedAccessibilityLabel(t: Translate, bed: BedStatus): string {
     bed.caption,
     bed.isPendingSync && t('common.bed.pendingSync'),
   ];
-  const description = facts.filter(Boolean).join(', ').toLowerCase();
+  const description = joinFacts(...facts).toLowerCase();
   return `${bed.label}, ${description}`;
 }

@@ -37,7 +37,7 @@ export function getNextMark(beds: readonly { bed: Bed; mark: BedMark }[], tool: 
 
 export function markBeds(draft: CheckOutDraft, beds: readonly Bed[], mark: BedMark): CheckOutDraft {
   const nextDraft = new Map(draft);
-  for (const bed of beds.filter((each) => canMark(each, mark))) {
+  for (const bed of beds.filter((candidate) => canMark(candidate, mark))) {
     if (mark === getSavedMark(bed)) nextDraft.delete(bed.id);
     else nextDraft.set(bed.id, { mark, seenWrittenAt: bed.writtenAt });
   }

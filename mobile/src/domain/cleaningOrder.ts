@@ -1,3 +1,4 @@
+import { findBeds, type BedGroup } from './bedGroups';
 import type { BedView, RoomView } from './boardView';
 import { isReady, isToDo } from './progress';
 
@@ -15,21 +16,12 @@ export function sortEarlyCheckinsFirst(beds: readonly BedView[]): BedView[] {
   return [...beds.filter(isEarlyCheckin), ...beds.filter((bed) => !isEarlyCheckin(bed))];
 }
 
-export interface PriorityRoom {
-  room: RoomView;
-  beds: BedView[];
-}
-
 /** Returns the early check-ins that are pending or among `recentBedIds`, grouped by room. */
 export function getPriorityRooms(
   rooms: readonly RoomView[],
   recentBedIds: ReadonlySet<string>,
-): PriorityRoom[] {
-  const isListed = (bed: BedView) =>
-    isEarlyCheckin(bed) && (isToDo(bed) || recentBedIds.has(bed.id));
-  return rooms
-    .map((room) => ({ room, beds: room.beds.filter(isListed) }))
-    .filter(({ beds }) => beds.length > 0);
+): BedGroup[] {
+  return findBeds(rooms, (bed) => isEarlyCheckin(bed) && (isToDo(bed) || recentBedIds.has(bed.id)));
 }
 
 /** Returns when the last of `beds` became ready, in epoch milliseconds, or null if none is. */

@@ -11,7 +11,7 @@ export interface Progress {
 export type ProgressStatus = 'nothingToClean' | 'notStarted' | 'inProgress' | 'done';
 
 /** Whether `bed` counts towards progress, clean or not. */
-export function needsCleaning(bed: BedStatus): boolean {
+function needsCleaning(bed: BedStatus): boolean {
   return bed.state !== 'stayOver';
 }
 

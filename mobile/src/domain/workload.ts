@@ -10,11 +10,15 @@ export function isUnassignedWork(bed: BedView): boolean {
   return isToDo(bed) && bed.assignee === null;
 }
 
+export function sortByDisplayName<T extends Person>(people: readonly T[]): T[] {
+  return [...people].sort((first, second) => compareNames(first.displayName, second.displayName));
+}
+
 /** Returns the people who can be given beds, by name. */
 export function getActiveHousekeepers(view: BoardView): Person[] {
-  return view.people
-    .filter((person) => person.role === 'housekeeper' && person.active)
-    .sort((first, second) => compareNames(first.displayName, second.displayName));
+  return sortByDisplayName(
+    view.people.filter((person) => person.role === 'housekeeper' && person.active),
+  );
 }
 
 export function findHeldBeds(view: BoardView, person: Person): BedGroup[] {
@@ -30,7 +34,9 @@ export function getHolders(beds: readonly BedView[]): Person[] {
 export function getSharedInstructions(groups: readonly BedGroup[]): string {
   const texts = groups.flatMap(({ room, beds }) =>
     beds.map((bed) => {
-      const assignment = room.assignments.find((each) => each.housekeeperId === bed.assignee?.id);
+      const assignment = room.assignments.find(
+        (candidate) => candidate.housekeeperId === bed.assignee?.id,
+      );
       return assignment?.instructions ?? '';
     }),
   );

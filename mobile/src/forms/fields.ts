@@ -5,6 +5,7 @@ import type { Translate } from '../locales';
 
 export const requiredField = z.string().trim().min(1);
 export const nameField = requiredField.max(limits.nameLength);
+export const textField = z.string().trim().max(limits.textLength);
 export const emailField = requiredField.max(limits.emailLength).pipe(z.email());
 export const newPasswordField = z
   .string()
@@ -13,5 +14,8 @@ export const newPasswordField = z
 export const currentPasswordField = z.string().min(1).max(limits.passwordMaxLength);
 
 export function createUsernameField(t: Translate) {
-  return requiredField.toLowerCase().regex(/^[a-z0-9._]{3,20}$/, t('errors.fields.username'));
+  const pattern = new RegExp(
+    `^[a-z0-9._]{${limits.usernameMinLength},${limits.usernameMaxLength}}$`,
+  );
+  return requiredField.toLowerCase().regex(pattern, t('errors.fields.username'));
 }

@@ -7,15 +7,15 @@ import { getUserKey, ignoreStorageError, readValue, removeValues, writeValue } f
 /** Above this many changed beds, a new snapshot is cheaper than rewriting them at each tap. */
 const MAX_CHANGED_BEDS = 200;
 
-const recordsShape = z.array(z.object({ id: z.string() }));
-const changesShape = z.object({ date: z.string(), beds: recordsShape });
-const snapshotShape = changesShape.extend({
+const recordsSchema = z.array(z.object({ id: z.string() }));
+const changesSchema = z.object({ date: z.string(), beds: recordsSchema });
+const snapshotSchema = changesSchema.extend({
   endsAt: z.string(),
   revision: z.number(),
-  floors: recordsShape,
-  rooms: recordsShape,
-  assignments: recordsShape,
-  people: recordsShape,
+  floors: recordsSchema,
+  rooms: recordsSchema,
+  assignments: recordsSchema,
+  people: recordsSchema,
   roomActivity: z.array(z.object({ roomId: z.string() })),
 });
 
@@ -31,8 +31,8 @@ export function createBoardCache(userId: string): BoardCache {
   let snapshot: Board | null = null;
 
   async function load(): Promise<Board | null> {
-    snapshot = await readValue<Board>(snapshotKey, snapshotShape);
-    const changes = await readValue<BedUpdate>(changesKey, changesShape);
+    snapshot = await readValue<Board>(snapshotKey, snapshotSchema);
+    const changes = await readValue<BedUpdate>(changesKey, changesSchema);
     return snapshot && changes ? mergeBeds(snapshot, changes) : snapshot;
   }
 

@@ -24,7 +24,7 @@ interface DeviceState {
   clockOffsetMs: number;
 }
 
-const deviceShape = z.object({
+const deviceSchema = z.object({
   language: z.string().nullable(),
   hostelCode: z.string(),
   recentLogins: z.array(z.object({ userId: z.string(), displayName: z.string() })),
@@ -39,7 +39,7 @@ export const useDeviceStore = create<DeviceState>(() => ({
 }));
 
 export async function restoreDevice(): Promise<void> {
-  const state = await readValue<DeviceState>(DEVICE_KEY, deviceShape).catch(ignoreStorageError);
+  const state = await readValue<DeviceState>(DEVICE_KEY, deviceSchema).catch(ignoreStorageError);
   if (state) useDeviceStore.setState(state);
 }
 
@@ -62,7 +62,7 @@ export function rememberLogin({ user, hostel }: Account): void {
   });
 }
 
-/** Removes the tile only. The user's pending writes wait for their next sign-in. */
+/** Removes the entry only. The user's pending writes stay stored for their next sign-in. */
 export function removeRecentLogin(userId: string): void {
   updateDevice({ recentLogins: getOtherLogins(userId) });
 }

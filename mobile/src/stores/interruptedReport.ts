@@ -6,7 +6,7 @@ import type { PhotoReport } from '../domain/report';
 import { getServices } from '../services/registry';
 import { getUserKey, ignoreStorageError, readValue, removeValues, writeValue } from './storage';
 
-const STORED_SHAPE = z.object({ kind: z.enum(['note', 'request']) });
+const storedReportSchema = z.object({ kind: z.enum(['note', 'request']) });
 
 function getKey(userId: string): string {
   return getUserKey(userId, 'interruptedReport');
@@ -24,7 +24,7 @@ export async function pickReportPhoto(userId: string, report: PhotoReport): Prom
 
 /** Returns, once, the form that was open when the app was destroyed behind the photo picker. */
 export async function takeInterruptedReport(userId: string): Promise<PhotoReport | null> {
-  const report = await readValue<PhotoReport>(getKey(userId), STORED_SHAPE);
+  const report = await readValue<PhotoReport>(getKey(userId), storedReportSchema);
   if (!report) return null;
   await removeValues(getKey(userId));
   const photoUri = await getServices().photoSource.getInterruptedPick();

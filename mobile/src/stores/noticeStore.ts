@@ -15,5 +15,7 @@ export function addNotice(notice: Notice): void {
 }
 
 export function removeNotice(notice: Notice): void {
-  useNoticeStore.setState(({ notices }) => ({ notices: notices.filter((one) => one !== notice) }));
+  useNoticeStore.setState(({ notices }) => ({
+    notices: notices.filter((candidate) => candidate !== notice),
+  }));
 }

@@ -7,7 +7,7 @@ import { ignoreStorageError, readValue, writeValue } from './storage';
 
 const STORAGE_KEY = 'topsheet/push';
 
-const storedPushShape = z.object({
+const storedPushSchema = z.object({
   /** The push token. */
   installationId: z.string(),
   isPromptDismissed: z.boolean(),
@@ -17,7 +17,7 @@ const storedPushShape = z.object({
   deliveredIds: z.array(z.string()),
 });
 
-type StoredPush = z.infer<typeof storedPushShape>;
+type StoredPush = z.infer<typeof storedPushSchema>;
 
 interface PushState extends StoredPush {
   /** Null until it has been read from the OS. */
@@ -35,12 +35,14 @@ export const usePushStore = create<PushState>(() => ({
 export function updatePushState(changes: Partial<StoredPush>): void {
   usePushStore.setState(changes);
   // Parsing leaves out the permission, which the OS stores.
-  writeValue(STORAGE_KEY, storedPushShape.parse(usePushStore.getState())).catch(ignoreStorageError);
+  writeValue(STORAGE_KEY, storedPushSchema.parse(usePushStore.getState())).catch(
+    ignoreStorageError,
+  );
 }
 
 /** Reads the stored state once, and creates the installation id at the first launch. */
 export async function restorePushState(): Promise<void> {
-  const stored = await readValue<StoredPush>(STORAGE_KEY, storedPushShape).catch(
+  const stored = await readValue<StoredPush>(STORAGE_KEY, storedPushSchema).catch(
     ignoreStorageError,
   );
   if (usePushStore.getState().installationId) return;

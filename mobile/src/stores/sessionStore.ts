@@ -6,7 +6,7 @@ import type { ApiErrorCode } from '../api/ApiError';
 import * as authApi from '../api/auth';
 import { getTokens, saveTokens, setTokens, toStoredTokens } from '../api/credentials';
 import { queryClient } from '../api/queryClient';
-import type { Account, Language, Schemas, Session } from '../api/types';
+import type { Account, Hostel, Language, Schemas, Session } from '../api/types';
 import { countWaitingChanges } from '../domain/pendingWrite';
 import { getServices } from '../services/registry';
 import { restoreBoard, useBoardStore } from './boardStore';
@@ -27,7 +27,7 @@ interface SessionState extends StoredAccount {
   temporaryPassword: string | null;
 }
 
-const storedAccountShape = z.object({
+const storedAccountSchema = z.object({
   account: z.object({
     user: z.object({ id: z.string(), role: z.string(), displayName: z.string() }),
     hostel: z.object({ defaultLanguage: z.string(), timeZone: z.string() }),
@@ -61,6 +61,12 @@ export function setAccount(account: Account): void {
   saveAccount(withLanguage(account, language), isLanguageUnsent);
 }
 
+/** Puts the hostel that the server returned into the signed-in account. */
+export function setHostel(hostel: Hostel): void {
+  const { account } = getState();
+  if (account?.hostel.id === hostel.id) setAccount({ ...account, hostel });
+}
+
 /** Fetches the account, after sending a language that was chosen offline. */
 export async function refreshAccount(): Promise<void> {
   const { account, isLanguageUnsent } = getState();
@@ -89,9 +95,10 @@ async function loadSession(): Promise<void> {
   // On iOS the tokens outlive a reinstall and the account does not, so both are required.
   const stored =
     tokens &&
-    (await readValue<StoredAccount>(getUserKey(tokens.userId, 'account'), storedAccountShape).catch(
-      ignoreStorageError,
-    ));
+    (await readValue<StoredAccount>(
+      getUserKey(tokens.userId, 'account'),
+      storedAccountSchema,
+    ).catch(ignoreStorageError));
   if (tokens && stored) {
     await restoreUserData(tokens.userId);
     setTokens(tokens);

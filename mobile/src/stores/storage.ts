@@ -47,14 +47,14 @@ export async function waitForStorage(): Promise<void> {
 
 /**
  * Resolves with null if the value is absent, corrupt, of another version or does not match
- * `shape`, which needs to name only the fields that tell a `T` from other data. Rejects if the
+ * `schema`, which needs to name only the fields that tell a `T` from other data. Rejects if the
  * storage itself fails.
  */
-export async function readValue<T>(key: string, shape: ZodType): Promise<T | null> {
+export async function readValue<T>(key: string, schema: ZodType): Promise<T | null> {
   const json = await runInOrder(() => readChunks(key));
   try {
     const { version, value } = JSON.parse(json);
-    return version === STORAGE_VERSION && shape.safeParse(value).success ? value : null;
+    return version === STORAGE_VERSION && schema.safeParse(value).success ? value : null;
   } catch {
     return null;
   }

@@ -32,7 +32,7 @@ export async function restoreWriteQueue(authorId: string): Promise<void> {
   await Promise.all(corruptKeys.map(removeValues)).catch(ignoreStorageError);
 }
 
-export function findWrite(writeId: string): PendingWrite | undefined {
+function findWrite(writeId: string): PendingWrite | undefined {
   return getState().writes.find((write) => write.id === writeId);
 }
 

@@ -10,7 +10,7 @@ import {
   writeValue,
 } from './storage';
 
-const writeShape = z
+const writeSchema = z
   .object({
     id: z.string(),
     occurredAt: z.iso.datetime(),
@@ -28,7 +28,7 @@ const writeShape = z
     ]),
   );
 
-// Each write has its own entry: a tap stores only itself, and a corrupt entry costs no other write.
+// Each write has its own entry: a tap stores only itself, and a corrupt entry affects no other.
 function getWriteKey(userId: string, writeId: string): string {
   return getUserKey(userId, `writes/${writeId}`);
 }
@@ -49,7 +49,7 @@ export async function loadWrites(
   const corruptKeys: string[] = [];
   const keys = await listKeys(getWriteKey(userId, '')).catch(ignoreStorageError);
   for (const key of keys ?? []) {
-    await readValue<PendingWrite>(key, writeShape).then(
+    await readValue<PendingWrite>(key, writeSchema).then(
       (write) => (write ? writes.push(write) : corruptKeys.push(key)),
       ignoreStorageError,
     );

@@ -108,7 +108,7 @@ function writeAsManager({ phone }: Run, [id, value]: [string, BedValue]): void {
 }
 
 /** Ends the faults and waits. Events that are still held stay lost, and nobody pulls to refresh. */
-async function letRecover(phone: SimulatedPhone): Promise<void> {
+async function waitForRecovery(phone: SimulatedPhone): Promise<void> {
   phone.server.clearFaults();
   phone.server.setReachable(true);
   await advanceTime(MINUTE_MS);
@@ -152,7 +152,7 @@ it('applies each write once or reports it, and ends with the screen equal to the
       try {
         run.phone.server.isHoldingEvents = true;
         for (const nextStep of steps) await nextStep.execute(run);
-        await letRecover(run.phone);
+        await waitForRecovery(run.phone);
         expectAppliedOnceOrReported(run);
         expectScreenEqualsServer(run);
       } finally {

@@ -6,7 +6,7 @@ import { refreshAccount } from '../stores/sessionStore';
 
 type Resource = keyof typeof queryKeys | 'board' | 'account';
 
-/** What each socket event makes stale. `bed.updated` carries its beds, so it spares the board. */
+/** What each socket event makes stale. `bed.updated` carries its beds, so it needs no refetch. */
 const STALE_RESOURCES: Record<EventName, Resource[]> = {
   'bed.updated': ['history'],
   'board.changed': ['board', 'rooms', 'liveBoard', 'history', 'tickets'],

@@ -5,7 +5,7 @@ import { getServices } from '../services/registry';
 import { refreshBoard } from '../stores/boardStore';
 import { useConnectionStore } from '../stores/connectionStore';
 import { markUploadFailed, updateWrite, useWriteQueueStore } from '../stores/writeQueueStore';
-import type { StepResult } from './worker';
+import type { StepResult } from './serialWorker';
 
 const MAX_RETRY_COUNT = 3;
 

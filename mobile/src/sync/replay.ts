@@ -13,7 +13,7 @@ import {
   useWriteQueueStore,
 } from '../stores/writeQueueStore';
 import { sendWrite } from './sendWrite';
-import type { StepResult } from './worker';
+import type { StepResult } from './serialWorker';
 
 /** A write that is answered within this time never shows the "pending sync" mark. */
 const SLOW_WRITE_MS = 2000;

@@ -36,9 +36,9 @@ export function openSocket(onConnect: () => void, signal: AbortSignal): { reconn
   }
 
   // socket.io retries after a transport failure, but not after the server has refused or closed it.
-  async function recoverFromRefusal(isTokenSuspect: boolean): Promise<void> {
+  async function recoverFromRefusal(shouldRefreshTokens: boolean): Promise<void> {
     // A refused refresh ends the session, which aborts `signal`. Any other failure is retried.
-    if (isTokenSuspect) await refreshTokens(credentials).catch(() => undefined);
+    if (shouldRefreshTokens) await refreshTokens(credentials).catch(() => undefined);
     if (signal.aborted) return;
     refusalCount += 1;
     clearTimeout(reconnectTimer);

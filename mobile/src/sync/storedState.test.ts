@@ -18,7 +18,7 @@ afterEach(() => phone.uninstall());
 
 async function restartWithEntry(keyPart: string, text: string): Promise<void> {
   await phone.kill();
-  const key = (await AsyncStorage.getAllKeys()).find((one) => one.includes(keyPart));
+  const key = (await AsyncStorage.getAllKeys()).find((candidate) => candidate.includes(keyPart));
   await AsyncStorage.setItem(key!, text);
   await phone.start();
 }

@@ -9,24 +9,24 @@ import { uploadNextPhoto } from './photoUpload';
 import { createPoller } from './poller';
 import { refreshPushRegistration, startPush } from './push';
 import { replayNextWrite } from './replay';
+import { createSerialWorker } from './serialWorker';
 import { openSocket, subscribeToEvent } from './socket';
-import { createWorker } from './worker';
 
 /** Runs the socket, the poll and the queue for the signed-in user. Returns the stop function. */
 export function startUserSync(): () => void {
   const abortController = new AbortController();
   const { signal } = abortController;
   const workers = [replayNextWrite, uploadNextPhoto].map((runStep) =>
-    createWorker(runStep, signal),
+    createSerialWorker(runStep, signal),
   );
   const poller = createPoller(signal);
-  const socket = openSocket(catchUp, signal);
+  const socket = openSocket(synchronize, signal);
 
   function retryWrites(): void {
     workers.forEach((worker) => worker.retryNow());
   }
 
-  function catchUp(): void {
+  function synchronize(): void {
     retryWrites();
     poller.pollNow();
     refreshPushRegistration();
@@ -35,7 +35,7 @@ export function startUserSync(): () => void {
   /** A socket can be dead without knowing it after a network change or time in the background. */
   function resume(): void {
     socket.reconnect();
-    catchUp();
+    synchronize();
   }
 
   const appStateSubscription = AppState.addEventListener('change', (state) => {
@@ -56,7 +56,7 @@ export function startUserSync(): () => void {
       else if (state.writes !== previous.writes) workers.forEach((worker) => worker.wake());
     }),
   ];
-  catchUp();
+  synchronize();
 
   return () => {
     abortController.abort();

@@ -1,9 +1,10 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { preventHyphenBreak } from '../../domain/text';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radius, sizes, spacing, tones, useColors, type Tone } from '../../theme';
 import { AppText, Icon, PressableScale, useControlFill, type IconName } from '../ui';
 
-const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
 /** Wraps a two-word label before it reaches the edges of a wide tile. */
 const MAX_LABEL_WIDTH = 72;
 
@@ -20,9 +21,8 @@ export interface TileAction {
 
 /** Four actions or choices side by side, in two rows when the text is large. */
 export function ActionTiles({ actions }: { actions: readonly TileAction[] }) {
-  const { fontScale } = useWindowDimensions();
   const isChoice = actions.some((action) => action.isSelected !== undefined);
-  const flexBasis = fontScale > MAX_SINGLE_ROW_FONT_SCALE ? '40%' : '20%';
+  const flexBasis = useIsLargeText() ? '40%' : '20%';
 
   return (
     <View role={isChoice ? 'radiogroup' : undefined} style={styles.row}>
@@ -71,7 +71,7 @@ function ActionTile({ label, icon, tone, count, isSelected, disabled, onPress }:
         maxFontSizeMultiplier={1.4}
         style={{ maxWidth: MAX_LABEL_WIDTH * Math.max(fontScale, 1) }}
       >
-        {label.replace('check-', 'check\u2011')}
+        {preventHyphenBreak(label)}
       </AppText>
     </PressableScale>
   );

@@ -1,7 +1,7 @@
 import { getBeds, type BedGroup } from '../../domain/bedGroups';
+import { formatBedLabels } from '../../domain/describeBeds';
 import { useTranslation } from '../../locales';
 import { ConfirmSheet, Group, ListRow } from '../ui';
-import { formatBedLabels } from './bedText';
 
 type Props = { groups: readonly BedGroup[]; onConfirm: () => void; onClose: () => void };
 

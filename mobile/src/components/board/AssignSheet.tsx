@@ -3,12 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { limits } from '../../api/limits';
 import { findBeds, findBedsById, getBeds } from '../../domain/bedGroups';
 import type { BoardView } from '../../domain/boardView';
+import { describeBeds, describeLoad } from '../../domain/describeBeds';
 import { isToDo } from '../../domain/progress';
+import { joinFacts } from '../../domain/text';
 import { findHeldBeds, getActiveHousekeepers, getHolders } from '../../domain/workload';
 import { useBoard } from '../../hooks/useBoard';
 import { useTranslation } from '../../locales';
 import { Avatar, Button, ChoiceRow, FormError, FormTextField, Group, Notice, Sheet } from '../ui';
-import { describeBeds, describeLoad } from './bedText';
 import { NoTeamState } from './NoTeamState';
 import { useAssignForm } from './useAssignForm';
 
@@ -46,7 +47,7 @@ function AssignFormSheet({ view, bedIds, onClose, onDone }: Props & { view: Boar
   const toDoText = toDoCount < beds.length && t('assign.toCleanCount', { count: toDoCount });
   const headerProps = {
     title: t('assign.assignBeds', { count: beds.length }),
-    subtitle: [describeBeds(t, groups), toDoText].filter(Boolean).join(', '),
+    subtitle: joinFacts(describeBeds(t, groups), toDoText),
     onClose,
   };
 

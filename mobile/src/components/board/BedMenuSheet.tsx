@@ -3,12 +3,13 @@ import { useEffect } from 'react';
 import type { Person } from '../../api/types';
 import { findBedsById } from '../../domain/bedGroups';
 import type { BedView } from '../../domain/boardView';
+import { getNightsCaption } from '../../domain/describeBeds';
 import { isReady } from '../../domain/progress';
+import { joinFacts } from '../../domain/text';
 import { useBoard } from '../../hooks/useBoard';
 import { useTranslation } from '../../locales';
 import { Group, IconCircle, ListRow, Sheet } from '../ui';
 import { ActionTiles } from './ActionTiles';
-import { getNightsCaption } from './bedText';
 import { useBedActions } from './useBedActions';
 
 type Props = { bedId: string; onClose: () => void };
@@ -39,11 +40,7 @@ export function BedMenuSheet({ bedId, onClose }: Props) {
   ];
 
   return (
-    <Sheet
-      title={bed.label}
-      subtitle={[group.room.name, statusText].filter(Boolean).join(', ')}
-      onClose={onClose}
-    >
+    <Sheet title={bed.label} subtitle={joinFacts(group.room.name, statusText)} onClose={onClose}>
       <ActionTiles
         actions={stateActions.map((action) => ({
           ...action,

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 
 import type { BedView, RoomView } from '../../domain/boardView';
+import { getNightsCaption } from '../../domain/describeBeds';
 import { getHolders } from '../../domain/workload';
 import type { BedSelection } from '../../hooks/useBedSelection';
 import { useTranslation } from '../../locales';
@@ -8,7 +9,6 @@ import { BedGrid } from '../BedGrid';
 import { BedTile } from '../BedTile';
 import { RoomCard } from '../RoomCard';
 import { AppText } from '../ui';
-import { getNightsCaption } from './bedText';
 import { haveEqualProps } from './haveEqualProps';
 import { hasActivity, RoomActivityTags } from './RoomActivityTags';
 import { describeAssignees, RoomAssignees } from './RoomAssignees';

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { RoomView } from '../../domain/boardView';
+import { joinFacts } from '../../domain/text';
 import { getHolders, isUnassignedWork } from '../../domain/workload';
 import { useTranslation, type Translate } from '../../locales';
 import { spacing } from '../../theme';
@@ -19,7 +20,7 @@ function getUnassignedText(t: Translate, room: RoomView): string | undefined {
 /** What RoomAssignees shows, in full, for screen readers. Empty if it shows nothing. */
 export function describeAssignees(t: Translate, room: RoomView): string {
   const names = getHolders(room.beds).map((person) => person.displayName);
-  return [...names, getUnassignedText(t, room)].filter(Boolean).join(', ');
+  return joinFacts(...names, getUnassignedText(t, room));
 }
 
 /** Who has the room, and whether any of its work has nobody. */

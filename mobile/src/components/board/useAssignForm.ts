@@ -3,16 +3,15 @@ import { useState } from 'react';
 import { z } from 'zod';
 
 import { saveAssignment } from '../../api/assignments';
-import { limits } from '../../api/limits';
 import type { Person, Schemas } from '../../api/types';
 import { getBedIds, getBeds, isWholeRoom, type BedGroup } from '../../domain/bedGroups';
 import { getHolders, getSharedInstructions } from '../../domain/workload';
-import { useSubmit, useZodForm } from '../../forms';
+import { textField, useSubmit, useZodForm } from '../../forms';
 import { translateError, useTranslation } from '../../locales';
 import { refreshBoard } from '../../stores/boardStore';
 import { showToast } from '../ui';
 
-const assignSchema = z.object({ instructions: z.string().trim().max(limits.textLength) });
+const assignSchema = z.object({ instructions: textField });
 
 function toRoomSelection(group: BedGroup): Schemas['RoomSelection'] {
   return { roomId: group.room.id, bedIds: isWholeRoom(group) ? [] : getBedIds([group]) };

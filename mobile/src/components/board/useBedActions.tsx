@@ -25,7 +25,7 @@ export function useBedActions(groups: readonly BedGroup[], onDone: () => void) {
 
   const beds = getBeds(groups);
   const unreadyBeds = beds.filter((bed) => !isReady(bed));
-  const doubtfulGroups = groups
+  const dirtyYesterdayGroups = groups
     .map((group) => ({
       ...group,
       beds: group.beds.filter((bed) => bed.wasDirtyYesterday && !isReady(bed)),
@@ -65,7 +65,7 @@ export function useBedActions(groups: readonly BedGroup[], onDone: () => void) {
       icon: 'sparkles',
       tone: 'success',
       ...alreadyCleanWrite,
-      ...(doubtfulGroups.length > 0 && { onPress: () => setOpenSheet('alreadyClean') }),
+      ...(dirtyYesterdayGroups.length > 0 && { onPress: () => setOpenSheet('alreadyClean') }),
     },
     {
       label: t('today.actions.cleanAgain'),
@@ -87,7 +87,7 @@ export function useBedActions(groups: readonly BedGroup[], onDone: () => void) {
   const sheets = {
     alreadyClean: (
       <AlreadyCleanSheet
-        groups={doubtfulGroups}
+        groups={dirtyYesterdayGroups}
         onConfirm={alreadyCleanWrite.onPress}
         onClose={closeSheet}
       />

@@ -3,12 +3,11 @@ import { z } from 'zod';
 
 import { limits } from '../../api/limits';
 import type { RoomView } from '../../domain/boardView';
-import { useSubmit, useZodForm } from '../../forms';
+import { textField, useSubmit, useZodForm } from '../../forms';
 import { useTranslation } from '../../locales';
 import { addExtraTime } from '../../stores/writeActions';
 import { Button, FormTextField, Sheet, showToast } from '../ui';
 import { MinutesPicker } from './MinutesPicker';
-import { textField } from './reportFields';
 
 const DEFAULT_MINUTES = 15;
 

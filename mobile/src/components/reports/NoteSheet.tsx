@@ -6,7 +6,7 @@ import { limits } from '../../api/limits';
 import type { RoomView } from '../../domain/boardView';
 import { NOTE_PRESETS, type NotePreset } from '../../domain/describeNote';
 import type { NoteValues } from '../../domain/report';
-import { useSubmit, useZodForm } from '../../forms';
+import { textField, useSubmit, useZodForm } from '../../forms';
 import { useTranslation, type Translate } from '../../locales';
 import { addNote } from '../../stores/writeActions';
 import { spacing } from '../../theme';
@@ -22,7 +22,7 @@ import {
 } from '../ui';
 import { PhotoField } from './PhotoField';
 import { PresetPicker } from './PresetPicker';
-import { photoUriField, savePhoto, textField } from './reportFields';
+import { photoUriField, savePhoto } from './reportPhoto';
 
 const EMPTY_NOTE: NoteValues = {
   preset: null,

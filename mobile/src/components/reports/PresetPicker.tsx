@@ -1,11 +1,10 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { describePreset, NOTE_PRESETS, type NotePreset } from '../../domain/describeNote';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTranslation } from '../../locales';
 import { radius, sizes, spacing, useColors } from '../../theme';
 import { AppText, Icon, PressableScale, type IconName } from '../ui';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 const PRESET_ICONS: Record<NotePreset, IconName> = {
   guestStillHere: 'person-outline',
@@ -20,7 +19,7 @@ type Props = { value: NotePreset | null; onChange: (preset: NotePreset | null) =
 export function PresetPicker({ value, onChange }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
-  const flexBasis = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '40%';
+  const flexBasis = useIsLargeText() ? '100%' : '40%';
 
   function renderPreset(preset: NotePreset) {
     const isChosen = preset === value;

@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PendingWrite } from '../../domain/pendingWrite';
+import { joinFacts } from '../../domain/text';
 import { useTranslation } from '../../locales';
 import { getServices } from '../../services/registry';
 import { spacing, type Tone } from '../../theme';
@@ -33,7 +34,7 @@ export function ReportRow({ icon, tone, title, details, photoUrl, write, childre
           <View>
             <AppText>{title}</AppText>
             <AppText variant="secondary" color="textSecondary">
-              {details.filter(Boolean).join(', ')}
+              {joinFacts(...details)}
             </AppText>
           </View>
           {children}

@@ -3,12 +3,12 @@ import { z } from 'zod';
 
 import { limits } from '../../api/limits';
 import type { RequestValues } from '../../domain/report';
-import { useSubmit, useZodForm } from '../../forms';
+import { textField, useSubmit, useZodForm } from '../../forms';
 import { useTranslation } from '../../locales';
 import { addRoomRequest } from '../../stores/writeActions';
 import { Button, FormError, FormTextField, Sheet, showToast } from '../ui';
 import { PhotoField } from './PhotoField';
-import { photoUriField, savePhoto, textField } from './reportFields';
+import { photoUriField, savePhoto } from './reportPhoto';
 
 const EMPTY_REQUEST: RequestValues = { message: '', photoUri: null };
 

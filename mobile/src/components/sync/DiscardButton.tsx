@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
+import { getWriteTitle } from '../../domain/describeWrite';
 import type { PendingWrite } from '../../domain/pendingWrite';
 import { useTranslation } from '../../locales';
 import { removeWrite } from '../../stores/writeQueueStore';
 import { Button, ConfirmSheet } from '../ui';
-import { getWriteTitle } from './describeWrite';
 
 /** Gives up on a write that could still be sent, after asking. */
 export function DiscardButton({ write }: { write: PendingWrite }) {

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
+import { getWriteText, getWriteTitle, listBeds } from '../../domain/describeWrite';
 import type { PendingWrite } from '../../domain/pendingWrite';
 import { useTranslation } from '../../locales';
 import { removeWrite } from '../../stores/writeQueueStore';
 import { spacing } from '../../theme';
 import { AppText, Button, Group, IconCircle, ListRow, Sheet, type IconName } from '../ui';
-import { getWriteText, getWriteTitle, listBeds } from './describeWrite';
 import { PendingWriteStatus } from './PendingWriteStatus';
 
 const ICONS: Record<PendingWrite['kind'], IconName> = {

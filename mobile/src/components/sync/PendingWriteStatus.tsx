@@ -1,13 +1,13 @@
 import { setStringAsync } from 'expo-clipboard';
 import { StyleSheet, View } from 'react-native';
 
+import { explainRejection, getWriteText, listBeds } from '../../domain/describeWrite';
 import { isBlocked, type PendingWrite } from '../../domain/pendingWrite';
 import { useUploadProgress } from '../../hooks/useWrites';
 import { useTranslation } from '../../locales';
 import { removeWrite, retryUpload, sendWithoutPhoto } from '../../stores/writeQueueStore';
 import { spacing } from '../../theme';
 import { AppText, Button, ButtonRow, Notice, ProgressBar, showToast, Tag } from '../ui';
-import { explainRejection, getWriteText, listBeds } from './describeWrite';
 import { DiscardButton } from './DiscardButton';
 
 type Props = { write: PendingWrite };

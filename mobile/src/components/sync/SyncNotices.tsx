@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
+import { explainRejection, getWriteTitle, listBeds } from '../../domain/describeWrite';
 import { useTranslation, type Translate } from '../../locales';
 import { removeNotice, useNoticeStore, type Notice } from '../../stores/noticeStore';
 import { showToast } from '../ui';
-import { explainRejection, getWriteTitle, listBeds } from './describeWrite';
 
 function getNoticeText(t: Translate, notice: Notice): string {
   switch (notice.kind) {

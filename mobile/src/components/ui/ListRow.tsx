@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
 
+import { joinFacts } from '../../domain/text';
 import { sizes, spacing, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -66,7 +67,7 @@ export function ListRow({
   return (
     <Pressable
       role="button"
-      aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+      aria-label={joinFacts(title, subtitle, value)}
       disabled={disabled}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.row, (pressed || disabled) && styles.dimmed]}

@@ -1,6 +1,7 @@
 import { ScrollView, View } from 'react-native';
 
 import { AppText, Avatar, IconButton, PressableScale, Tag } from '../../components/ui';
+import { joinFacts } from '../../domain/text';
 import { useRecentLogins, type RecentLoginWithCount } from '../../hooks/useRecentLogins';
 import { useTranslation } from '../../locales';
 import { removeRecentLogin, type RecentLogin } from '../../stores/deviceStore';
@@ -58,7 +59,7 @@ function LoginTile({ login, isSelected, onSelect }: TileProps) {
     <View>
       <PressableScale
         role="radio"
-        aria-label={[displayName, username, waitingText].filter(Boolean).join(', ')}
+        aria-label={joinFacts(displayName, username, waitingText)}
         aria-checked={isSelected}
         onPress={onSelect}
         style={[styles.tile, isSelected && styles.selectedTile]}

@@ -41,7 +41,10 @@ export function BedsField({ value, onChange, errors, existingLabels = [] }: Prop
   }
 
   function setLabel(index: number, text: string) {
-    onChange({ ...value, labels: value.labels.map((label, at) => (at === index ? text : label)) });
+    onChange({
+      ...value,
+      labels: value.labels.map((label, labelIndex) => (labelIndex === index ? text : label)),
+    });
   }
 
   return (

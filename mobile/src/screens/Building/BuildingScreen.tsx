@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { createFloor } from '../../api/building';
-import { describeBuilding } from '../../components/describeBuilding';
 import { NameSheet } from '../../components/NameSheet';
 import { FailedState, IconButton, Screen, ScreenHeader, ScreenScroll } from '../../components/ui';
 import type { BoardView } from '../../domain/boardView';
 import { proposeFloorName } from '../../domain/buildingProposals';
+import { describeBuilding } from '../../domain/describeBuilding';
 import { useAccount } from '../../hooks/useAccount';
 import { useBoard } from '../../hooks/useBoard';
 import { useTranslation } from '../../locales';

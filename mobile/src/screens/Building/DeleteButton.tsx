@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Avatar, Button, ConfirmSheet, Group, ListRow } from '../../components/ui';
 import type { BedView } from '../../domain/boardView';
-import { indexById } from '../../domain/collections';
+import { getHolders } from '../../domain/workload';
 import { useTranslation } from '../../locales';
 import { refreshBoard } from '../../stores/boardStore';
 
@@ -47,12 +47,12 @@ export function DeleteButton({ label, question, message, beds, onDelete }: Props
 
 function AffectedPeople({ beds }: Pick<Props, 'beds'>) {
   const { t } = useTranslation();
-  const assignees = beds.flatMap((bed) => bed.assignee ?? []);
+  const assignees = getHolders(beds);
   if (assignees.length === 0) return null;
 
   return (
     <Group title={t('building.deletion.affectedPeople')}>
-      {[...indexById(assignees).values()].map(({ id, displayName }) => (
+      {assignees.map(({ id, displayName }) => (
         <ListRow
           key={id}
           leading={<Avatar name={displayName} />}

@@ -1,5 +1,6 @@
 import { deleteFloor, renameFloor } from '../../api/building';
 import { NameSheet } from '../../components/NameSheet';
+import { getBeds } from '../../domain/bedGroups';
 import type { FloorView } from '../../domain/boardView';
 import { useTranslation } from '../../locales';
 import { refreshBoard } from '../../stores/boardStore';
@@ -7,7 +8,7 @@ import { DeleteButton } from './DeleteButton';
 
 export function EditFloorSheet({ floor, onClose }: { floor: FloorView; onClose: () => void }) {
   const { t } = useTranslation();
-  const beds = floor.rooms.flatMap((room) => room.beds);
+  const beds = getBeds(floor.rooms);
   const lossMessage = t('building.deletion.floor', {
     rooms: t('common.roomCount', { count: floor.rooms.length }),
     beds: t('common.bedCount', { count: beds.length }),

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { describeRooms } from '../../components/describeBuilding';
 import { AppText, Button, IconButton } from '../../components/ui';
 import type { FloorView } from '../../domain/boardView';
+import { describeRooms } from '../../domain/describeBuilding';
 import { useTranslation } from '../../locales';
 import { spacing } from '../../theme';
 import type { OpenBuildingSheet } from './buildingSheet';

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { Group, IconCircle, ListRow } from '../../components/ui';
 import type { BoardView } from '../../domain/boardView';
+import { getActiveHousekeepers } from '../../domain/workload';
 import { useTranslation } from '../../locales';
 
 type Props = { view: BoardView; onAddRoom: () => void };
@@ -12,7 +13,7 @@ export function NextSteps({ view, onAddRoom }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasRooms = view.rooms.length > 0;
-  const hasTeam = view.people.some((person) => person.role === 'housekeeper' && person.active);
+  const hasTeam = getActiveHousekeepers(view).length > 0;
   const [isShown] = useState(!hasRooms || !hasTeam);
   if (!isShown) return null;
 

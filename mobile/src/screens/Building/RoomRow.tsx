@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Group, Icon, ListRow } from '../../components/ui';
 import type { RoomView } from '../../domain/boardView';
+import { describeRoom } from '../../domain/describeBuilding';
 import { useTranslation } from '../../locales';
 import { spacing } from '../../theme';
 import { BedPictogram } from './BedPictogram';
 import type { OpenBuildingSheet } from './buildingSheet';
-import { describeRoom } from './describeRoom';
 
 type Props = { room: RoomView; onOpenSheet: OpenBuildingSheet };
 

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { BedGrid } from '../../components/BedGrid';
 import { AppText, Button, ButtonRow, Sheet } from '../../components/ui';
 import type { BoardView, RoomView } from '../../domain/boardView';
+import { describeRoom } from '../../domain/describeBuilding';
 import { useTranslation } from '../../locales';
 import { AddBedsSheet } from './AddBedsSheet';
 import { BedLabelButton } from './BedLabelTile';
-import { describeRoom } from './describeRoom';
 import { EditBedSheet } from './EditBedSheet';
 import { EditRoomSheet } from './EditRoomSheet';
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { limits } from '../../api/limits';
+import { getBeds } from '../../domain/bedGroups';
 import { getBedLabelErrors, proposeBedLabels } from '../../domain/bedLabels';
 import type { RoomView } from '../../domain/boardView';
 import { isNameTaken } from '../../domain/nextName';
@@ -42,7 +43,7 @@ export function createBedsField(
   rooms: readonly RoomView[],
   existingLabels: string[] = [],
 ) {
-  const hostelBedCount = rooms.flatMap((room) => room.beds).length;
+  const hostelBedCount = getBeds(rooms).length;
 
   function getCountError(count: number): string | null {
     if (count < 1) return t('errors.fields.tooSmall', { limit: 1 });

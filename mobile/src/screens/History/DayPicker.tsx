@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { Button, Sheet } from '../../components/ui';
+import { shiftDate } from '../../domain/calendarDates';
 import { useTranslation } from '../../locales';
-import { shiftDate } from './calendarDates';
 import { MonthCalendar } from './MonthCalendar';
 import { Stepper } from './Stepper';
 

@@ -3,8 +3,8 @@ import { useState } from 'react';
 
 import { limits } from '../../api/limits';
 import { Button, ChipRow, ErrorNotice, Sheet } from '../../components/ui';
+import { countDays, getMonth, shiftDate, type DateRange } from '../../domain/calendarDates';
 import { translateError, useTranslation } from '../../locales';
-import { countDays, getMonth, shiftDate, type DateRange } from './calendarDates';
 import { MonthCalendar } from './MonthCalendar';
 import { shareHistory } from './shareHistory';
 

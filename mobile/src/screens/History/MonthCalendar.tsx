@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText, PressableScale } from '../../components/ui';
+import { getMonth, getWeeks, isInRange, type DateRange } from '../../domain/calendarDates';
 import { useTranslation } from '../../locales';
 import { createStyles, radius, sizes, spacing } from '../../theme';
-import { getMonth, getWeeks, isInRange, type DateRange } from './calendarDates';
 import { Stepper } from './Stepper';
 
 const MAX_WEEK_COUNT = 6;

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
 import { AppText, Avatar, Icon, ListRow, Notice } from '../../components/ui';
+import { joinFacts } from '../../domain/text';
 import { useTranslation } from '../../locales';
 import { createStyles, radius, spacing } from '../../theme';
 
@@ -22,7 +23,7 @@ export function PersonWork({ work }: { work: Schemas['PersonWork'] }) {
       <ListRow
         leading={<Avatar name={person.displayName} />}
         title={person.displayName}
-        subtitle={totals.filter(Boolean).join(', ')}
+        subtitle={joinFacts(...totals)}
         trailing={
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textSecondary" />
         }
@@ -38,14 +39,12 @@ export function PersonWork({ work }: { work: Schemas['PersonWork'] }) {
             <Notice
               key={id}
               icon="timer-outline"
-              message={[
+              message={joinFacts(
                 t('history.extraMinutes', { minutes }),
                 roomName,
                 formatTime(occurredAt),
                 reason,
-              ]
-                .filter(Boolean)
-                .join(', ')}
+              )}
             />
           ))}
         </View>

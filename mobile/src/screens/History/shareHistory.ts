@@ -1,8 +1,8 @@
 import { getLocales } from 'expo-localization';
 
 import { fetchHistoryExport } from '../../api/history';
+import type { DateRange } from '../../domain/calendarDates';
 import { getServices } from '../../services/registry';
-import type { DateRange } from './calendarDates';
 
 /** Downloads the CSV export of `range` and opens the share sheet with it. */
 export async function shareHistory(range: DateRange): Promise<void> {

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { describeBuilding } from '../../components/describeBuilding';
-import { describeTeam } from '../../components/describeTeam';
 import { ErasureWarning } from '../../components/ErasureWarning';
 import { SettingsButton } from '../../components/SettingsButton';
 import {
@@ -14,6 +12,9 @@ import {
   ScreenScroll,
   StaleLine,
 } from '../../components/ui';
+import { getBeds } from '../../domain/bedGroups';
+import { describeBuilding } from '../../domain/describeBuilding';
+import { describeTeam } from '../../domain/describeTeam';
 import { useAccount } from '../../hooks/useAccount';
 import { useBoard } from '../../hooks/useBoard';
 import { useTranslation } from '../../locales';
@@ -28,7 +29,7 @@ export function HostelScreen() {
   const { hostel } = useAccount();
   const { view, error } = useBoard();
   const people = view?.people ?? [];
-  const beds = view?.rooms.flatMap((room) => room.beds) ?? [];
+  const beds = getBeds(view?.rooms ?? []);
   const cleanedCount = beds.filter((bed) => bed.cleanStatus === 'clean' && !bed.isUnused).length;
 
   return (

@@ -9,6 +9,7 @@ import {
 } from '../../components/reports/reportAppearance';
 import { AppText, Card, Divider, IconCircle, ListRow } from '../../components/ui';
 import { describeInboxEntry } from '../../domain/describeInboxEntry';
+import { joinFacts } from '../../domain/text';
 import { useTranslation } from '../../locales';
 import { createStyles, radius, spacing } from '../../theme';
 
@@ -51,9 +52,7 @@ export const InboxRow = memo(function InboxRow({ entry, isFirst, isLast, onPress
     <Card style={[styles.card, !isFirst && styles.joinedTop, !isLast && styles.joinedBottom]}>
       {!isFirst && <Divider />}
       <ListRow
-        aria-label={[!entry.read && t('inbox.unread'), title, body, time]
-          .filter(Boolean)
-          .join(', ')}
+        aria-label={joinFacts(!entry.read && t('inbox.unread'), title, body, time)}
         leading={<IconCircle {...getAppearance(entry)} />}
         title={title}
         titleColor={entry.read ? 'textSecondary' : 'text'}

@@ -5,6 +5,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { AppText, Icon, PressableScale, type IconName } from '../../components/ui';
 import type { RoomView } from '../../domain/boardView';
 import { getProgressStatus, type ProgressStatus } from '../../domain/progress';
+import { joinFacts } from '../../domain/text';
 import { useTranslation } from '../../locales';
 import { radius, spacing, useColors, type ColorName } from '../../theme';
 
@@ -61,7 +62,7 @@ export const RoomTile = memo(function RoomTile({
 
   return (
     <PressableScale
-      aria-label={label.filter(Boolean).join(', ')}
+      aria-label={joinFacts(...label)}
       onPress={() => onPress(room.id)}
       style={{ width, height }}
     >

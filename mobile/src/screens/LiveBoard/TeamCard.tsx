@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import type { LiveBoard } from '../../api/liveBoard';
 import { AppText, Avatar, Card, Notice, ProgressBar } from '../../components/ui';
 import type { BoardView } from '../../domain/boardView';
+import { getTeamProgress, type MemberProgress } from '../../domain/teamProgress';
+import { joinFacts } from '../../domain/text';
 import { useTranslation } from '../../locales';
 import { spacing } from '../../theme';
-import { getTeamProgress, type MemberProgress } from './teamProgress';
 
 type Props = { view: BoardView; extraMinutes: LiveBoard['extraMinutes'] | undefined };
 
@@ -51,7 +52,7 @@ function MemberRow({ person, progress, minutes }: MemberProgress & { minutes: nu
   ];
 
   return (
-    <View accessible aria-label={label.filter(Boolean).join(', ')} style={styles.row}>
+    <View accessible aria-label={joinFacts(...label)} style={styles.row}>
       <Avatar name={person.displayName} size="small" />
       <View style={styles.name}>
         <AppText variant="value" numberOfLines={2}>

@@ -12,7 +12,7 @@ import {
   Sheet,
 } from '../../components/ui';
 import { describeNote } from '../../domain/describeNote';
-import { useSubmit, useZodForm } from '../../forms';
+import { textField, useSubmit, useZodForm } from '../../forms';
 import { useUpdateTicket } from '../../hooks/useTickets';
 import { useTranslation } from '../../locales';
 import { describeLocation } from './describeLocation';
@@ -20,7 +20,7 @@ import { TICKET_STATUSES } from './ticketStatus';
 
 const ticketSchema = z.object({
   status: z.enum(TICKET_STATUSES),
-  description: z.string().trim().max(limits.textLength),
+  description: textField,
 });
 
 export function EditTicketSheet({ ticket, onClose }: { ticket: Ticket; onClose: () => void }) {

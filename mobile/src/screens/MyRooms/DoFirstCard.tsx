@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card, Chip } from '../../components/ui';
+import type { BedGroup } from '../../domain/bedGroups';
 import type { RoomView } from '../../domain/boardView';
-import { getPriorityRooms, isSingleRoom, type PriorityRoom } from '../../domain/cleaningOrder';
+import { getPriorityRooms, isSingleRoom } from '../../domain/cleaningOrder';
+import { summarizeBeds } from '../../domain/describeBeds';
 import { isToDo } from '../../domain/progress';
 import { useTranslation, type Translate } from '../../locales';
 import { useUndoStore } from '../../stores/undoStore';
@@ -10,12 +12,9 @@ import { spacing } from '../../theme';
 
 const MAX_LISTED_LABELS = 3;
 
-function describePriorityRoom(t: Translate, { room, beds }: PriorityRoom): string {
+function describePriorityRoom(t: Translate, { room, beds }: BedGroup): string {
   if (isSingleRoom(room)) return room.name;
-  const bedsText =
-    beds.length > MAX_LISTED_LABELS
-      ? t('common.bedCount', { count: beds.length })
-      : beds.map((bed) => bed.label).join(', ');
+  const bedsText = summarizeBeds(t, beds, MAX_LISTED_LABELS);
   return `${room.name}: ${bedsText}`;
 }
 

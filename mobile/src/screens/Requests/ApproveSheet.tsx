@@ -11,12 +11,12 @@ import {
   showToast,
 } from '../../components/ui';
 import type { RoomView } from '../../domain/boardView';
+import { groupRoomChoices } from '../../domain/roomChoices';
 import { normalizeSearchText } from '../../domain/searchText';
 import { useBoard } from '../../hooks/useBoard';
 import { translateError, useTranslation } from '../../locales';
 import { refreshBoard } from '../../stores/boardStore';
 import { RoomChoiceList } from './RoomChoiceList';
-import { groupRoomChoices } from './roomChoices';
 import { useAnswerRequest } from './useAnswerRequest';
 
 const MAX_ROOMS_WITHOUT_SEARCH = 10;

@@ -2,9 +2,8 @@ import { z } from 'zod';
 
 import { limits } from '../../api/limits';
 import { rejectRequest, type RoomRequest } from '../../api/requests';
-import { textField } from '../../components/reports/reportFields';
 import { Button, FormError, FormTextField, Sheet, showToast } from '../../components/ui';
-import { useSubmit, useZodForm } from '../../forms';
+import { textField, useSubmit, useZodForm } from '../../forms';
 import { useTranslation } from '../../locales';
 import { useAnswerRequest } from './useAnswerRequest';
 

@@ -1,7 +1,7 @@
 import type { RoomRequest } from '../../api/requests';
-import { describeLoad } from '../../components/board/bedText';
 import { PhotoThumbnail } from '../../components/PhotoThumbnail';
 import { AppText, Avatar, ListRow } from '../../components/ui';
+import { describeLoad } from '../../domain/describeBeds';
 import { findHeldBeds } from '../../domain/workload';
 import { useBoard } from '../../hooks/useBoard';
 import { useTranslation } from '../../locales';

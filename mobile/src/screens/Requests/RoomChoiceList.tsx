@@ -2,9 +2,10 @@ import { ActivityIndicator } from 'react-native';
 
 import { Group, Icon, ListRow } from '../../components/ui';
 import type { RoomView } from '../../domain/boardView';
+import type { RoomChoice, RoomChoiceGroup } from '../../domain/roomChoices';
+import { joinFacts } from '../../domain/text';
 import { useTranslation, type Translate } from '../../locales';
 import { useColors } from '../../theme';
-import type { RoomChoice, RoomChoiceGroup } from './roomChoices';
 
 /** A sheet mounts every row, so a large hostel reaches the rest by searching. */
 const MAX_ROW_COUNT = 30;
@@ -12,7 +13,7 @@ const MAX_ROW_COUNT = 30;
 function describeChoice(t: Translate, { room, toDoCount, holders }: RoomChoice): string {
   const work = toDoCount > 0 && t('assign.toCleanCount', { count: toDoCount });
   const names = holders.map((person) => person.displayName).join(', ');
-  return [work, names || room.floor.name].filter(Boolean).join(', ');
+  return joinFacts(work, names || room.floor.name);
 }
 
 type Props = RoomChoiceGroup & {

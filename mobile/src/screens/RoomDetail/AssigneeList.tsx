@@ -2,16 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Group, IconCircle, ListRow, Notice, SectionHeader } from '../../components/ui';
 import type { AssignmentView, BedView, RoomView } from '../../domain/boardView';
+import { summarizeBeds } from '../../domain/describeBeds';
 import { getProgress } from '../../domain/progress';
-import { useTranslation, type Translate } from '../../locales';
+import { useTranslation } from '../../locales';
 import { spacing } from '../../theme';
 
 const MAX_LISTED_LABELS = 8;
-
-function describeBeds(t: Translate, beds: BedView[]): string {
-  if (beds.length > MAX_LISTED_LABELS) return t('common.bedCount', { count: beds.length });
-  return beds.map((bed) => bed.label).join(', ');
-}
 
 /** Who holds which beds of `room`, with their instructions. */
 export function AssigneeList({ room }: { room: RoomView }) {
@@ -30,7 +26,11 @@ export function AssigneeList({ room }: { room: RoomView }) {
           <ListRow
             leading={<IconCircle icon="person-outline" tone="neutral" />}
             title={t('roomDetail.nobody')}
-            subtitle={room.assignments.length > 0 ? describeBeds(t, unassignedBeds) : undefined}
+            subtitle={
+              room.assignments.length > 0
+                ? summarizeBeds(t, unassignedBeds, MAX_LISTED_LABELS)
+                : undefined
+            }
           />
         )}
       </Group>
@@ -51,7 +51,9 @@ function AssigneeRow({ assignment: { housekeeper, bedIds, instructions }, roomBe
       <ListRow
         leading={<Avatar name={housekeeper.displayName} />}
         title={housekeeper.displayName}
-        subtitle={isWholeRoom ? t('reports.note.wholeRoom') : describeBeds(t, beds)}
+        subtitle={
+          isWholeRoom ? t('reports.note.wholeRoom') : summarizeBeds(t, beds, MAX_LISTED_LABELS)
+        }
         value={totalCount > 0 ? `${cleanCount}/${totalCount}` : undefined}
       />
       {instructions ? <Notice icon="chatbubble-ellipses-outline" message={instructions} /> : null}

@@ -3,9 +3,9 @@ import { useState, type ReactNode } from 'react';
 import type { Bed } from '../../api/types';
 import { BedGrid } from '../../components/BedGrid';
 import { BedTile } from '../../components/BedTile';
-import { getNightsCaption } from '../../components/board/bedText';
 import { RoomCard } from '../../components/RoomCard';
 import { Button } from '../../components/ui';
+import { getNightsCaption } from '../../domain/describeBeds';
 import { getProgress } from '../../domain/progress';
 import { useTranslation } from '../../locales';
 

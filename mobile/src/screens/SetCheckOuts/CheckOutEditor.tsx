@@ -47,7 +47,7 @@ export function CheckOutEditor({ view }: { view: BoardView }) {
 
   const beds = getBeds(view.rooms);
   const counts = countMarks(beds, draft);
-  const doubtfulGroups = findBeds(
+  const dirtyYesterdayGroups = findBeds(
     view.rooms,
     (bed) => bed.wasDirtyYesterday && draft.get(bed.id)?.mark === 'empty',
   );
@@ -83,12 +83,12 @@ export function CheckOutEditor({ view }: { view: BoardView }) {
           label={getSaveLabel(t, counts)}
           disabled={isEarlierDay}
           isLoading={guard.isLeaving}
-          onPress={doubtfulGroups.length > 0 ? () => setIsConfirmingEmpty(true) : save}
+          onPress={dirtyYesterdayGroups.length > 0 ? () => setIsConfirmingEmpty(true) : save}
         />
       </ScreenFooter>
       {isConfirmingEmpty && (
         <AlreadyCleanSheet
-          groups={doubtfulGroups}
+          groups={dirtyYesterdayGroups}
           onConfirm={save}
           onClose={() => setIsConfirmingEmpty(false)}
         />

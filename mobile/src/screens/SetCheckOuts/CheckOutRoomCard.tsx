@@ -3,13 +3,13 @@ import { memo } from 'react';
 import type { Bed } from '../../api/types';
 import { BedGrid } from '../../components/BedGrid';
 import { BedTile } from '../../components/BedTile';
-import { getNightsCaption } from '../../components/board/bedText';
 import { haveEqualProps } from '../../components/board/haveEqualProps';
 import { RoomCard } from '../../components/RoomCard';
 import { showToast } from '../../components/ui';
 import { applyState } from '../../domain/applyPendingWrites';
 import type { RoomView } from '../../domain/boardView';
 import { canMark, getNextMark, type BedMark } from '../../domain/checkOuts';
+import { getNightsCaption } from '../../domain/describeBeds';
 import { getProgress, isToDo } from '../../domain/progress';
 import { useTranslation, type Translate } from '../../locales';
 

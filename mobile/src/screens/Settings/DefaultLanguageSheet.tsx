@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { updateHostel } from '../../api/account';
 import { ChoiceRow, ConfirmSheet, Group } from '../../components/ui';
 import { LANGUAGE_NAMES, LANGUAGES, useTranslation, type Language } from '../../locales';
-import { setHostel } from '../../stores/setHostel';
+import { setHostel } from '../../stores/sessionStore';
 
 type Props = { language: Language; onClose: () => void };
 

@@ -5,8 +5,7 @@ import { AppText, Button, FormError, FormTextField, Sheet } from '../../componen
 import { requiredField, useSubmit, useZodForm } from '../../forms';
 import { useAccount } from '../../hooks/useAccount';
 import { useTranslation } from '../../locales';
-import { endSession } from '../../stores/sessionStore';
-import { setHostel } from '../../stores/setHostel';
+import { endSession, setHostel } from '../../stores/sessionStore';
 
 const schema = z.object({ hostelCode: requiredField });
 

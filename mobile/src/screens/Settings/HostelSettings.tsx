@@ -6,7 +6,7 @@ import { NameSheet } from '../../components/NameSheet';
 import { Group, Icon, ListRow, showToast } from '../../components/ui';
 import { useAccount } from '../../hooks/useAccount';
 import { LANGUAGE_NAMES, useTranslation } from '../../locales';
-import { setHostel } from '../../stores/setHostel';
+import { setHostel } from '../../stores/sessionStore';
 import { DefaultLanguageSheet } from './DefaultLanguageSheet';
 import { getTimeZoneCity } from './timeZones';
 import { TimeZoneSheet } from './TimeZoneSheet';

@@ -11,6 +11,7 @@ import {
   SearchField,
   Sheet,
 } from '../../components/ui';
+import { joinFacts } from '../../domain/text';
 import {
   createDateFormatters,
   getDeviceTimeZone,
@@ -18,7 +19,7 @@ import {
   useTranslation,
 } from '../../locales';
 import { getServerTime } from '../../stores/clock';
-import { setHostel } from '../../stores/setHostel';
+import { setHostel } from '../../stores/sessionStore';
 import { getTimeZoneCity, searchTimeZones, type TimeZoneMatch } from './timeZones';
 
 /** "GMT+1" */
@@ -67,9 +68,7 @@ export function TimeZoneSheet({ timeZone, onClose }: Props) {
             <ChoiceRow
               key={zone}
               title={getTimeZoneCity(language, zone)}
-              subtitle={[formatPattern(now, UTC_OFFSET_PATTERN), matchedName]
-                .filter(Boolean)
-                .join(', ')}
+              subtitle={joinFacts(formatPattern(now, UTC_OFFSET_PATTERN), matchedName)}
               value={formatTime(now)}
               isChecked={zone === selectedZone}
               onPress={() => setSelectedZone(zone)}

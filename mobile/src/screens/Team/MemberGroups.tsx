@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { User } from '../../api/types';
 import { Avatar, EmptyState, Group, ListRow, Tag } from '../../components/ui';
-import { compareNames } from '../../domain/naturalOrder';
+import { joinFacts } from '../../domain/text';
+import { sortByDisplayName } from '../../domain/workload';
 import { useAccount } from '../../hooks/useAccount';
 import { useTranslation } from '../../locales';
 import { spacing } from '../../theme';
@@ -22,9 +23,7 @@ type Props = { users: readonly User[]; onAdd: () => void; onOpen: (userId: strin
 
 export function MemberGroups({ users, onAdd, onOpen }: Props) {
   const { t } = useTranslation();
-  const sortedUsers = [...users].sort((first, second) =>
-    compareNames(first.displayName, second.displayName),
-  );
+  const sortedUsers = sortByDisplayName(users);
   const groups = GROUP_NAMES.map((name) => ({
     name,
     members: sortedUsers.filter((user) => getGroupName(user) === name),
@@ -63,7 +62,7 @@ function MemberRow({ user, onPress }: { user: User; onPress: () => void }) {
 
   return (
     <ListRow
-      aria-label={[title, getLogin(user), status].filter(Boolean).join(', ')}
+      aria-label={joinFacts(title, getLogin(user), status)}
       leading={
         <Avatar
           name={user.displayName}

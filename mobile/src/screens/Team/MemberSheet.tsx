@@ -4,6 +4,7 @@ import { updateUser } from '../../api/team';
 import type { Schemas, User } from '../../api/types';
 import { NameSheet } from '../../components/NameSheet';
 import { ConfirmSheet, Group, ListRow, Notice, Sheet } from '../../components/ui';
+import { getBeds } from '../../domain/bedGroups';
 import { isToDo } from '../../domain/progress';
 import { useAccount } from '../../hooks/useAccount';
 import { useBoard } from '../../hooks/useBoard';
@@ -109,7 +110,7 @@ export function MemberSheet({ user, onPasswordReset, onClose }: Props) {
 
 function UnfinishedBedsNotice({ userId }: { userId: string }) {
   const { t } = useTranslation();
-  const beds = useBoard().view?.rooms.flatMap((room) => room.beds) ?? [];
+  const beds = getBeds(useBoard().view?.rooms ?? []);
   const count = beds.filter((bed) => bed.assignee?.id === userId && isToDo(bed)).length;
   if (count === 0) return null;
   return (

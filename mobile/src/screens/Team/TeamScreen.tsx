@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { describeTeam } from '../../components/describeTeam';
 import {
   FailedState,
   IconButton,
@@ -12,6 +11,7 @@ import {
   ScreenScroll,
   StaleLine,
 } from '../../components/ui';
+import { describeTeam } from '../../domain/describeTeam';
 import { useTeam } from '../../hooks/useTeam';
 import { useTranslation } from '../../locales';
 import { HandoverSheet, type Handover } from './HandoverSheet';

@@ -13,11 +13,11 @@ export function NoMatchState({ filter, query, onShowAll }: Props) {
       <EmptyState icon="search" title={t('today.noMatch.search', { query })} action={action} />
     );
   }
-  const isGoodNews = filter !== 'ready';
+  const isSuccess = filter !== 'ready';
   return (
     <EmptyState
-      icon={isGoodNews ? 'checkmark' : 'hourglass'}
-      tone={isGoodNews ? 'success' : undefined}
+      icon={isSuccess ? 'checkmark' : 'hourglass'}
+      tone={isSuccess ? 'success' : undefined}
       title={t(`today.noMatch.${filter}`)}
       action={action}
     />

@@ -5,6 +5,7 @@ import { AppText, Button, ButtonRow, Card, ProgressBar, SkeletonBlock } from '..
 import { getBeds } from '../../domain/bedGroups';
 import type { BoardView } from '../../domain/boardView';
 import { getProgressStatus, isToDo } from '../../domain/progress';
+import { joinFacts } from '../../domain/text';
 import { isUnassignedWork } from '../../domain/workload';
 import { useTranslation, type Translate } from '../../locales';
 import { radius, sizes, spacing } from '../../theme';
@@ -22,9 +23,7 @@ function getSummaryLine(t: Translate, view: BoardView): string {
     earlyCount > 0 && t('today.summary.earlyCheckins', { count: earlyCount }),
     unassignedCount > 0 && t('today.summary.unassigned', { count: unassignedCount }),
   ];
-  return (
-    facts.filter(Boolean).join(', ') || t('today.summary.allAssigned', { count: toDoBeds.length })
-  );
+  return joinFacts(...facts) || t('today.summary.allAssigned', { count: toDoBeds.length });
 }
 
 type Props = {

@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 
 import { SettingsButton } from '../../components/SettingsButton';
 import { ScreenHeader } from '../../components/ui';
+import { joinFacts } from '../../domain/text';
 import { useAccount } from '../../hooks/useAccount';
 import { useBoard } from '../../hooks/useBoard';
 import { useTranslation } from '../../locales';
@@ -25,7 +26,7 @@ export function TodayHeader({ children }: PropsWithChildren) {
   return (
     <ScreenHeader
       title={t('today.title')}
-      subtitle={subtitleParts.filter(Boolean).join(', ')}
+      subtitle={joinFacts(...subtitleParts)}
       actions={
         <>
           {children}

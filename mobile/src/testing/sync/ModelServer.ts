@@ -79,7 +79,7 @@ export class ModelServer {
   setReachable(isReachable: boolean): void {
     this.isReachable = isReachable;
     if (!isReachable)
-      this.getConnectedSockets().forEach((one) => one.disconnect('transport close'));
+      this.getConnectedSockets().forEach((socket) => socket.disconnect('transport close'));
   }
 
   endSessions(endCode: ErrorCode = 'session_ended'): void {

@@ -1,22 +1,22 @@
-import type { Bed } from '../../api/types';
-import { getBeds, isWholeRoom, type BedGroup } from '../../domain/bedGroups';
-import { getProgress, isToDo } from '../../domain/progress';
-import type { Translate } from '../../locales';
+import type { Bed } from '../api/types';
+import { getBeds, isWholeRoom, type BedGroup } from './bedGroups';
+import { getProgress, isToDo } from './progress';
+import type { Translate } from '../locales';
+import { formatList } from './text';
 
 const MAX_NAMED_BEDS = 4;
 const MAX_NAMED_ROOMS = 3;
 const MAX_NAMED_FLOORS = 2;
 
-/** "A1, A2 and B1" */
-export function formatList(t: Translate, items: readonly string[]): string {
-  const last = items.at(-1) ?? '';
-  if (items.length < 2) return last;
-  return t('today.beds.pair', { first: items.slice(0, -1).join(', '), last });
-}
-
 export function formatBedLabels(t: Translate, beds: readonly Bed[]): string {
   const labels = beds.map((bed) => bed.label);
   return formatList(t, labels);
+}
+
+/** "A1, A2", or "12 beds" above `maxLabelCount`. */
+export function summarizeBeds(t: Translate, beds: readonly Bed[], maxLabelCount: number): string {
+  if (beds.length > maxLabelCount) return t('common.bedCount', { count: beds.length });
+  return beds.map((bed) => bed.label).join(', ');
 }
 
 function describeGroup(t: Translate, group: BedGroup): string {
@@ -31,7 +31,8 @@ function describeGroup(t: Translate, group: BedGroup): string {
 
 /** "Dorm 2, C1 and C2 in Dorm 7" */
 export function describeBeds(t: Translate, groups: readonly BedGroup[]): string {
-  const wholeRoomsFirst = [...groups.filter(isWholeRoom), ...groups.filter((g) => !isWholeRoom(g))];
+  const partialRooms = groups.filter((group) => !isWholeRoom(group));
+  const wholeRoomsFirst = [...groups.filter(isWholeRoom), ...partialRooms];
   const parts = wholeRoomsFirst.slice(0, MAX_NAMED_ROOMS).map((group) => describeGroup(t, group));
   const count = groups.length - parts.length;
   return count > 0

@@ -2,7 +2,7 @@ import { getBackoffDelay } from './backoff';
 
 export type StepResult = 'done' | 'failed' | 'idle';
 
-export interface Worker {
+export interface SerialWorker {
   /** Looks for work, unless a step is running or a retry is scheduled. */
   wake(): void;
   /** Like `wake`, but also skips the backoff. */
@@ -10,10 +10,10 @@ export interface Worker {
 }
 
 /** Runs `runStep` serially until it is idle, with backoff after a failure, until `signal` aborts. */
-export function createWorker(
+export function createSerialWorker(
   runStep: (signal: AbortSignal) => Promise<StepResult>,
   signal: AbortSignal,
-): Worker {
+): SerialWorker {
   let isRunning = false;
   let isWakeRequested = false;
   let failureCount = 0;

@@ -1,7 +1,7 @@
-import { groupBy } from '../../domain/collections';
-import { describeNote } from '../../domain/describeNote';
-import type { BedsWrite, PendingWrite, Rejection } from '../../domain/pendingWrite';
-import { translateError, type Translate } from '../../locales';
+import { groupBy } from './collections';
+import { describeNote } from './describeNote';
+import type { BedsWrite, PendingWrite, Rejection } from './pendingWrite';
+import { translateError, type Translate } from '../locales';
 
 const MAX_LISTED_ROOMS = 3;
 

@@ -1,8 +1,8 @@
-import type { Person } from '../../api/types';
-import type { RoomView } from '../../domain/boardView';
-import { groupBy } from '../../domain/collections';
-import { isToDo } from '../../domain/progress';
-import { getHolders } from '../../domain/workload';
+import type { Person } from '../api/types';
+import type { RoomView } from './boardView';
+import { groupBy } from './collections';
+import { isToDo } from './progress';
+import { getHolders } from './workload';
 
 const CATEGORIES = ['unassigned', 'assigned', 'finished'] as const;
 

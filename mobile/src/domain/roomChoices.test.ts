@@ -1,14 +1,8 @@
-import type { Board } from '../../api/types';
-import { getBoardView } from '../../stores/boardViewStore';
-import {
-  buildAssignment,
-  buildBed,
-  buildBoard,
-  buildPerson,
-  buildRoom,
-} from '../../testing/builders';
-import { seedStores } from '../../testing/stores';
+import type { Board } from '../api/types';
 import { groupRoomChoices } from './roomChoices';
+import { getBoardView } from '../stores/boardViewStore';
+import { buildAssignment, buildBed, buildBoard, buildPerson, buildRoom } from '../testing/builders';
+import { seedStores } from '../testing/stores';
 
 const ROOM_IDS = ['room-1', 'room-2'];
 

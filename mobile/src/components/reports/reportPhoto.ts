@@ -1,10 +1,7 @@
 import { z } from 'zod';
 
 import { ApiError } from '../../api/ApiError';
-import { limits } from '../../api/limits';
 import { getServices } from '../../services/registry';
-
-export const textField = z.string().trim().max(limits.textLength);
 
 export const photoUriField = z.string().nullable();
 
