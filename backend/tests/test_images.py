@@ -79,6 +79,7 @@ def test_photo_with_a_malformed_exif_tag_is_stored_upright(manager):
         ),
     ],
 )
+@pytest.mark.filterwarnings("ignore::UserWarning:PIL.TiffImagePlugin")
 def test_image_with_an_unreadable_orientation_is_refused(manager, directory):
     content = encode_image(None, "WEBP", exif=b"Exif\0\0MM\0*" + directory)
 
