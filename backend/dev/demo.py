@@ -22,6 +22,7 @@ from topsheet.models import (
 from topsheet.services import accounts, assignments, bed_writes, floors, rooms, team
 from topsheet.services.assignments import RoomSelection
 from topsheet.services.bed_rules import BedChange
+from topsheet.services.beds import list_beds
 from topsheet.services.hostel_write import HostelWrite
 from topsheet.services.passwords import hash_password
 from topsheet.services.transaction import begin_write
@@ -121,7 +122,7 @@ def _start_morning(
     write: HostelWrite, manager: User, housekeeper: User, floor_rooms: list[Room]
 ) -> None:
     """Set the states, assign all rooms but the last, and clean two beds."""
-    beds = [bed for room in floor_rooms for bed in rooms.list_beds(write.hostel, [room.id])]
+    beds = [bed for room in floor_rooms for bed in list_beds(write.hostel, [room.id])]
     states = [BedChange(bed.id, state) for bed, state in zip(beds, cycle(BED_STATE_SEQUENCE))]
     bed_writes.write_beds(write, manager, resolve_stamp(write, {}), states)
 

@@ -8,10 +8,10 @@ from zoneinfo import ZoneInfo
 
 from topsheet.extensions import db
 from topsheet.models import BedEvent, CleanStatus, NotePreset, Room, User, WriteOutcome
+from topsheet.services.beds import list_beds
 from topsheet.services.hostel_write import HostelWrite
 from topsheet.services.reports import add_extra_time, add_note
 from topsheet.services.room_requests import create_request
-from topsheet.services.rooms import list_beds
 from topsheet.services.write_stamp import resolve_stamp
 
 EARLIER_DAY_COUNT = 13

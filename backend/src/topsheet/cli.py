@@ -8,12 +8,12 @@ from sqlalchemy import select
 
 from topsheet.extensions import db
 from topsheet.models import Hostel, Plan, User
-from topsheet.services.accounts import update_hostel
 from topsheet.services.deletion_requests import (
     request_hostel_deletion,
     request_housekeeper_deletion,
 )
 from topsheet.services.loaders import select_records
+from topsheet.services.settings import update_hostel
 from topsheet.services.transaction import begin_write
 
 hostels_cli = AppGroup("hostels", help="Administer hostels.")

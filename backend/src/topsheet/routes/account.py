@@ -7,7 +7,7 @@ from topsheet.schemas.account import (
     HostelUpdateSchema,
     ProfileUpdateSchema,
 )
-from topsheet.services import accounts
+from topsheet.services import settings
 
 blueprint = Blueprint("account", __name__)
 
@@ -27,7 +27,7 @@ def get_account() -> dict[str, User]:
 def update_profile(body: Arguments) -> dict[str, User]:
     """Change the caller's name or language. A null language follows the hostel's default."""
     with begin_current_write() as write:
-        accounts.update_profile(write, get_current_user(), body)
+        settings.update_profile(write, get_current_user(), body)
     return {"user": get_current_user()}
 
 
@@ -38,4 +38,4 @@ def update_profile(body: Arguments) -> dict[str, User]:
 def update_hostel(body: Arguments) -> Hostel:
     """Change the hostel's name, default language or time zone."""
     with begin_current_write() as write:
-        return accounts.update_hostel(write, body)
+        return settings.update_hostel(write, body)

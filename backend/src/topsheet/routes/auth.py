@@ -14,7 +14,7 @@ from topsheet.schemas.auth import (
     SessionSchema,
     SignUpSchema,
 )
-from topsheet.services import accounts, sessions, sign_in
+from topsheet.services import accounts, password_change, sessions, sign_in
 from topsheet.services.sessions import SessionTokens
 
 blueprint = Blueprint("auth", __name__, url_prefix="/auth")
@@ -72,5 +72,5 @@ def sign_out() -> None:
 def change_password(body: Arguments) -> dict[str, User]:
     """Change the caller's password and end their other sessions."""
     session = get_current_session()
-    accounts.change_password(session, **body)
+    password_change.change_password(session, **body)
     return {"user": session.user}

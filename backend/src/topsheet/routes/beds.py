@@ -5,7 +5,7 @@ from topsheet.routes.authorization import authorize, begin_current_write, get_cu
 from topsheet.routes.blueprint import Arguments, Blueprint
 from topsheet.schemas.bed_write import BedsWriteSchema, BedWriteResultSchema, BedWriteSchema
 from topsheet.schemas.building import BedLabelSchema, BedSchema
-from topsheet.services import bed_writes, rooms
+from topsheet.services import bed_writes, beds
 from topsheet.services.bed_rules import BedChange
 from topsheet.services.bed_writes import BedWriteResult
 from topsheet.services.write_stamp import resolve_stamp
@@ -42,7 +42,7 @@ def write_bed(body: Arguments, bed_id: UUID) -> BedWriteResult:
 def rename_bed(body: Arguments, bed_id: UUID) -> Bed:
     """Rename a bed."""
     with begin_current_write() as write:
-        return rooms.rename_bed(write, bed_id, **body)
+        return beds.rename_bed(write, bed_id, **body)
 
 
 @blueprint.delete("/<uuid:bed_id>")
@@ -51,4 +51,4 @@ def rename_bed(body: Arguments, bed_id: UUID) -> Bed:
 def archive_bed(bed_id: UUID) -> None:
     """Archive a bed and take it out of its assignment."""
     with begin_current_write() as write:
-        rooms.archive_bed(write, get_current_user(), bed_id)
+        beds.archive_bed(write, get_current_user(), bed_id)

@@ -1,14 +1,11 @@
-from uuid import UUID
-
 from topsheet.routes.authorization import (
     authorize,
     begin_current_write,
-    get_current_session,
     get_current_user,
 )
 from topsheet.routes.blueprint import Arguments, Blueprint
 from topsheet.schemas.notification import InboxPageSchema, InboxQuerySchema, InboxReadSchema
-from topsheet.services import inbox, push
+from topsheet.services import inbox
 from topsheet.services.inbox import InboxPage
 
 blueprint = Blueprint("notifications", __name__)
@@ -31,19 +28,3 @@ def mark_inbox_read(body: Arguments) -> None:
     """Mark some or all of the caller's entries read."""
     with begin_current_write() as write:
         inbox.mark_inbox_read(write, get_current_user(), **body)
-
-
-@blueprint.put("/me/push-tokens/<uuid:token>")
-@authorize()
-@blueprint.response(204)
-def register_push_token(token: UUID) -> None:
-    """Push to this session. The token is the phone's random installation id."""
-    push.register_push_token(get_current_session(), str(token))
-
-
-@blueprint.delete("/me/push-tokens/<uuid:token>")
-@authorize()
-@blueprint.response(204)
-def unregister_push_token(token: UUID) -> None:
-    """Stop pushing to the phone with this token."""
-    push.unregister_push_token(get_current_session(), str(token))

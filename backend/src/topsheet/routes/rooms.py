@@ -11,7 +11,7 @@ from topsheet.schemas.building import (
     RoomUpdateSchema,
 )
 from topsheet.schemas.room_detail import RoomDetailSchema
-from topsheet.services import rooms
+from topsheet.services import beds, rooms
 from topsheet.services.room_detail import RoomDetail, load_room_detail
 
 blueprint = Blueprint("rooms", __name__, url_prefix="/rooms")
@@ -61,4 +61,4 @@ def archive_room(room_id: UUID) -> None:
 def add_beds(body: Arguments, room_id: UUID) -> list[Bed]:
     """Add beds to a room."""
     with begin_current_write() as write:
-        return rooms.add_beds(write, get_current_user(), room_id, **body)
+        return beds.add_beds(write, get_current_user(), room_id, **body)

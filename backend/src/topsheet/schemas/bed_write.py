@@ -8,6 +8,7 @@ from topsheet.schemas.base import ResponseSchema, Schema
 from topsheet.schemas.building import BedSchema
 from topsheet.schemas.fields import Choice
 from topsheet.schemas.queued_write import QueuedWriteSchema
+from topsheet.schemas.validators import validate_distinct_ids
 
 
 class BedValueSchema(Schema):
@@ -50,9 +51,7 @@ class BedsWriteSchema(QueuedWriteSchema):
 
     @validates("changes")
     def validate_distinct_beds(self, changes: list[dict[str, Any]], **_: Any) -> None:
-        bed_ids = [change["bed_id"] for change in changes if "bed_id" in change]
-        if len(set(bed_ids)) != len(bed_ids):
-            raise ValidationError("Must name each bedId once.")
+        validate_distinct_ids([change["bed_id"] for change in changes if "bed_id" in change])
 
 
 class BedOutcomeSchema(ResponseSchema):

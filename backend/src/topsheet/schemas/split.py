@@ -1,16 +1,10 @@
-from collections.abc import Sequence
 from typing import Any
-from uuid import UUID
 
-from marshmallow import ValidationError, fields, validate, validates_schema
+from marshmallow import fields, validate, validates_schema
 
 from topsheet import limits
 from topsheet.schemas.base import ResponseSchema, Schema
-
-
-def validate_distinct_ids(ids: Sequence[UUID]) -> None:
-    if len(set(ids)) != len(ids):
-        raise ValidationError("Must name each id once.")
+from topsheet.schemas.validators import validate_distinct_ids
 
 
 class SplitProposalRequestSchema(Schema):
@@ -41,8 +35,7 @@ class SplitSchema(Schema):
     @validates_schema
     def validate_distinct_beds(self, data: dict[str, Any], **_: Any) -> None:
         bed_ids = [bed_id for share in data["shares"] for bed_id in share["bed_ids"]]
-        if len(set(bed_ids)) != len(bed_ids):
-            raise ValidationError("Must name each bed id once.", "shares")
+        validate_distinct_ids(bed_ids, "shares")
 
 
 class SplitResultSchema(ResponseSchema):

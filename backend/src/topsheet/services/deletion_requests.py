@@ -3,8 +3,8 @@
 from topsheet.errors import ApiError, ErrorCode
 from topsheet.models import Hostel, User
 from topsheet.services import team
-from topsheet.services.accounts import update_hostel
 from topsheet.services.hostel_write import HostelWrite
+from topsheet.services.settings import update_hostel
 
 
 def request_hostel_deletion(write: HostelWrite, hostel_code: str) -> Hostel:

@@ -96,7 +96,7 @@ def _load_activities(hostel: Hostel, language: Language, day: date) -> Iterator[
             "maintenance_note" if note.maintenance else "note",
             note.author.display_name,
             note.room.name,
-            note.bed.label if note.bed else "",
+            note.bed_label or "",
             text=_describe_note(note, language),
         )
 

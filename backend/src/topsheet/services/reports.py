@@ -18,12 +18,12 @@ from topsheet.models import (
     User,
 )
 from topsheet.schemas.event import EventName
+from topsheet.services.beds import list_beds
 from topsheet.services.holdings import Holding, load_holdings, load_holdings_at
 from topsheet.services.hostel_write import MANAGERS, HostelWrite
 from topsheet.services.loaders import load_record
 from topsheet.services.media import check_own_upload
 from topsheet.services.notifications import notify_managers
-from topsheet.services.rooms import list_beds
 from topsheet.services.visibility import get_visibility
 from topsheet.services.write_stamp import WriteStamp
 
