@@ -9,7 +9,7 @@ async function openLiveBoard(phone: Phone): Promise<void> {
   await phone.openTab(phone.t('common.tabs.live'));
 }
 
-test('Live board', async ({ phone, sample, t, capture }) => {
+test('Live board', async ({ phone, sample, colorScheme, t, capture }) => {
   const { hostel, maria, rooms } = sample;
   await phone.signIn(sample.manager);
   await openLiveBoard(phone);
@@ -24,6 +24,9 @@ test('Live board', async ({ phone, sample, t, capture }) => {
   });
   await expect(phone.getText(t('history.extraMinutes', { minutes: 20 }))).toBeVisible();
   await capture('live-board');
+  await phone.page.emulateMedia({ colorScheme: 'dark' });
+  await capture('live-board-dark');
+  await phone.page.emulateMedia({ colorScheme });
 
   await phone.tapButton(t('liveBoard.enterFullScreen'));
   await expect(phone.getButton(t('liveBoard.exitFullScreen'))).toBeVisible();

@@ -45,6 +45,15 @@ test('Sheets', async ({ phone, sample, t, capture }) => {
   await denyPhotoAccess(phone, 'camera');
   await phone.tapButton(t('reports.photo.take'));
   await capture('camera-denied');
+
+  await denyPhotoAccess(phone, 'library');
+  await phone.tapButton(t('reports.photo.choose'));
+  await capture('library-denied');
+
+  await phone.fillField(t('reports.request.message'), 'Dorm 7');
+  await phone.tapButton(t('common.cancel'));
+  await expect(phone.getText(t('common.discard.question'))).toBeVisible();
+  await capture('discard-question');
 });
 
 test('Long names and a large dorm', async ({ phone, hostel, capture }) => {

@@ -1,4 +1,5 @@
 import { choosePhoto } from '../support/photos';
+import { failRequests, holdRequests } from '../support/requestStates';
 import { expect, test } from '../support/screenshotFixtures';
 
 test('Manager', async ({ phone, sample, t, capture }) => {
@@ -60,4 +61,15 @@ test('Long names and a large dorm', async ({ phone, hostel, t, capture }) => {
   await phone.tapButton(/^The great/);
   await expect(phone.getText(t('roomDetail.notes.empty'))).toBeVisible();
   await capture('large-dorm', { height: 1300 });
+});
+
+test('Loading and failed', { tag: '@state' }, async ({ phone, sample, t, capture }) => {
+  await failRequests(phone.page, 'GET /rooms/*');
+  const releaseRequests = await holdRequests(phone.page, 'GET /rooms/*');
+  await phone.signIn(sample.manager);
+  await phone.tapButton(/^Dorm 2, /);
+  await capture('loading');
+  releaseRequests();
+  await expect(phone.getButton(t('common.retry'))).toBeVisible();
+  await capture('failed');
 });

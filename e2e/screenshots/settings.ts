@@ -1,3 +1,4 @@
+import { setPushPermission } from '../support/push';
 import { expect, test } from '../support/screenshotFixtures';
 
 const startsWith = (text: string) => new RegExp(`^${text}`);
@@ -36,10 +37,11 @@ test("A manager's settings", async ({ phone, sample, t, capture }) => {
 });
 
 test("A housekeeper's settings", async ({ phone, sample, t, capture }) => {
+  await setPushPermission(phone, 'denied');
   await phone.signIn(sample.maria);
   await phone.tapButton(t('common.settings'));
   await expect(phone.getText(sample.hostel.code)).toBeVisible();
-  await capture('09-housekeeper', { height: 1050 });
+  await capture('09-housekeeper-notifications-denied', { height: 1050 });
 
   await phone.tapButton(t('settings.deletion.housekeeper.title'));
   await capture('10-delete-own-data');

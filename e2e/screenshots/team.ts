@@ -1,5 +1,5 @@
 import { openHostelScreen } from '../support/navigation';
-import { failRequests } from '../support/requestStates';
+import { failRequests, holdRequests } from '../support/requestStates';
 import { expect, test } from '../support/screenshotFixtures';
 
 test('First login', async ({ phone, hostel, t, capture }) => {
@@ -43,12 +43,22 @@ test('Team', async ({ phone, sample, t, capture }) => {
   await phone.tapButton(/^Maria Kovač/);
   await phone.tapButton(t('team.deactivation.action'));
   await capture('08-deactivate');
+  await phone.tapButton(t('team.deactivation.confirm'));
+  await expect(phone.page.getByRole('dialog')).toBeHidden();
+
+  await phone.tapButton(/^Amina Diallo/);
+  await capture('09-deactivated-member');
+  await phone.tapButton(t('team.reactivation.action'));
+  await capture('10-reactivate');
 });
 
-test('Failed', { tag: '@state' }, async ({ phone, sample, t, capture }) => {
+test('Loading and failed', { tag: '@state' }, async ({ phone, sample, t, capture }) => {
   await failRequests(phone.page, 'GET /users');
+  const releaseRequests = await holdRequests(phone.page, 'GET /users');
   await phone.signIn(sample.manager);
   await openHostelScreen(phone, 'team');
+  await capture('11-loading');
+  releaseRequests();
   await expect(phone.getButton(t('common.retry'))).toBeVisible();
-  await capture('09-failed');
+  await capture('12-failed');
 });

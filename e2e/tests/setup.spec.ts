@@ -27,7 +27,7 @@ async function signUp(phone: Phone): Promise<void> {
 async function saveAndAddAnother(phone: Phone): Promise<void> {
   const nameField = phone.getByRole('textbox', 'Room name');
   const savedName = await nameField.inputValue();
-  await phone.tapButton('Save and next');
+  await phone.tapButton('Save and add another');
   await expect(nameField).not.toHaveValue(savedName);
 }
 

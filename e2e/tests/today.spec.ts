@@ -35,7 +35,7 @@ test("check 4: an assigned room and its instruction reach the housekeeper's list
   await manager.tapButton('Assign');
   await manager.getByRole('checkbox', /^Dorm 1,/).tap();
   await manager.tapButton('Assign 4 beds');
-  await manager.fillField('Instructions', 'Change curtains');
+  await manager.fillField('Instructions (optional)', 'Change curtains');
   await manager.tapButton('Assign to Maria');
 
   await expect(housekeeper.page.getByTestId('room-Dorm 1')).toContainText('Change curtains', {

@@ -1,3 +1,4 @@
+export * from './capitalize';
 export * from './cityNames';
 export * from './dates';
 export * from './languages';

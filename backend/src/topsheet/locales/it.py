@@ -19,8 +19,8 @@ TEXTS = {
     "activity.extra_time": "Tempo extra",
     "activity.note": "Nota",
     "activity.maintenance_note": "Nota di manutenzione",
-    "preset.guestStillHere": "Ospite ancora in camera",
+    "preset.guestStillHere": "Ospite in camera",
     "preset.belongingsLeft": "Oggetti dimenticati",
     "preset.outOfLinen": "Biancheria finita",
-    "preset.somethingBroken": "C'è qualcosa di rotto",
+    "preset.somethingBroken": "Qualcosa è rotto",
 }

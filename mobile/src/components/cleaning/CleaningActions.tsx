@@ -1,5 +1,5 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { RoomView } from '../../domain/boardView';
 import { isToDo } from '../../domain/progress';
@@ -9,11 +9,15 @@ import { cleanBeds } from '../../stores/undoStore';
 import { spacing } from '../../theme';
 import { Button, IconButton } from '../ui';
 
+/** On a narrower screen the icon would wrap the label of "Room done". */
+const MIN_WIDTH_FOR_ICON = 375;
+
 type Props = { room: RoomView; onReport: (report: Report) => void };
 
 /** A housekeeper's buttons below the beds of a room: note, extra time and "Room done". */
 export function CleaningActions({ room, onReport }: Props) {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   const pendingBedIds = room.beds.filter(isToDo).map((bed) => bed.id);
 
   function finishRoom() {
@@ -39,7 +43,7 @@ export function CleaningActions({ room, onReport }: Props) {
       />
       {room.progress.totalCount > 0 && (
         <Button
-          icon="checkmark-done"
+          icon={width < MIN_WIDTH_FOR_ICON ? undefined : 'checkmark-done'}
           label={t('myRooms.roomDone')}
           disabled={pendingBedIds.length === 0}
           onPress={finishRoom}
@@ -52,5 +56,5 @@ export function CleaningActions({ room, onReport }: Props) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-  doneButton: { flexGrow: 1, flexBasis: 120 },
+  doneButton: { flexGrow: 1, flexBasis: 120, paddingHorizontal: spacing.xs },
 });

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { PendingWrite } from '../../domain/pendingWrite';
+import { isBlocked, type PendingWrite } from '../../domain/pendingWrite';
 import { joinFacts } from '../../domain/text';
 import { useTranslation } from '../../locales';
 import { getServices } from '../../services/registry';
@@ -25,6 +25,8 @@ type Props = PropsWithChildren<{
 export function ReportRow({ icon, tone, title, details, photoUrl, write, children }: Props) {
   const { t } = useTranslation();
   const url = write?.photo ? getServices().photoStore.getUri(write.photo.id) : photoUrl;
+  // A status without buttons lines up with the text; one with buttons takes the full width.
+  const isWaiting = write?.status === 'queued' && !isBlocked(write);
 
   return (
     <View style={styles.container}>
@@ -39,9 +41,14 @@ export function ReportRow({ icon, tone, title, details, photoUrl, write, childre
           </View>
           {children}
           {url ? <PhotoThumbnail url={url} label={t('reports.photo.preview')} /> : null}
+          {isWaiting && (
+            <View style={styles.status}>
+              <PendingWriteStatus write={write} />
+            </View>
+          )}
         </View>
       </View>
-      {write && <PendingWriteStatus write={write} />}
+      {write && !isWaiting && <PendingWriteStatus write={write} />}
     </View>
   );
 }
@@ -50,4 +57,5 @@ const styles = StyleSheet.create({
   container: { gap: spacing.sm, paddingVertical: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm },
   body: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+  status: { alignSelf: 'stretch' },
 });

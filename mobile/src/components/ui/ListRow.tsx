@@ -12,6 +12,8 @@ export type ListRowProps = Pick<
 > & {
   title: string;
   subtitle?: string;
+  /** Truncates a subtitle that has no spaces to wrap at, such as an e-mail address. */
+  subtitleLineCount?: number;
   /** The current setting, shown at the end of the row. */
   value?: string;
   icon?: IconName;
@@ -26,6 +28,7 @@ export type ListRowProps = Pick<
 export function ListRow({
   title,
   subtitle,
+  subtitleLineCount,
   value,
   icon,
   leading,
@@ -43,7 +46,7 @@ export function ListRow({
       <View style={styles.text}>
         <AppText color={titleColor}>{title}</AppText>
         {Boolean(subtitle) && (
-          <AppText variant="secondary" color="textSecondary">
+          <AppText variant="secondary" color="textSecondary" numberOfLines={subtitleLineCount}>
             {subtitle}
           </AppText>
         )}

@@ -43,7 +43,7 @@ export function ToastHost() {
       <ToastManager
         config={TOAST_RENDERERS}
         position="top"
-        topOffset={top + spacing.xs}
+        topOffset={top + sizes.statusStrip + spacing.xs}
         showProgressBar={false}
         useModal={false}
       />

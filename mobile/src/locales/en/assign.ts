@@ -9,8 +9,8 @@ export const assign = {
   choosePerson: 'Choose a housekeeper',
   assignTo: 'Assign to %{name}',
   heldBy: 'Assigned to %{name}',
-  instructions: 'Instructions',
-  instructionsPlaceholder: 'Optional',
+  instructions: 'Instructions (optional)',
+  instructionsPlaceholder: 'Anything special today?',
   takeFrom: '%{name} has this now: %{beds}. Both will be notified.',
   unassign: 'Unassign',
   assigned: {

@@ -43,7 +43,7 @@ export const building = {
     addToFloor: 'Add room to %{name}',
     addTitle: 'New room',
     added: '%{name} added',
-    saveAndAddAnother: 'Save and next',
+    saveAndAddAnother: 'Save and add another',
     addSimilar: 'Add another like this',
     edit: 'Edit room',
     name: 'Room name',

@@ -6,6 +6,7 @@ export const requests = {
   reject: 'Reject',
   approveRequestOf: "Approve %{name}'s request",
   rejectRequestOf: "Reject %{name}'s request",
+  noLongerListed: 'This request was answered some time ago and is no longer listed.',
   detailsTitle: 'Request',
   answered: 'Recently answered',
   empty: {

@@ -11,8 +11,8 @@ export const assign: Messages['assign'] = {
   choosePerson: 'Elige a una persona',
   assignTo: 'Asignar a %{name}',
   heldBy: 'Asignada a %{name}',
-  instructions: 'Instrucciones',
-  instructionsPlaceholder: 'Opcional',
+  instructions: 'Instrucciones (opcional)',
+  instructionsPlaceholder: '¿Algo especial para hoy?',
   takeFrom: 'Ahora lo tiene %{name}: %{beds}. Avisaremos a ambos.',
   unassign: 'Quitar asignación',
   assigned: {

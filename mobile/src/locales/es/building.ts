@@ -45,7 +45,7 @@ export const building: Messages['building'] = {
     addToFloor: 'Añadir habitación: %{name}',
     addTitle: 'Nueva habitación',
     added: 'Has añadido %{name}',
-    saveAndAddAnother: 'Guardar y seguir',
+    saveAndAddAnother: 'Guardar y añadir otra',
     addSimilar: 'Añadir otra igual',
     edit: 'Editar habitación',
     name: 'Nombre de la habitación',

@@ -4,7 +4,7 @@ export const inbox: Messages['inbox'] = {
   unreadCount: { one: '%{count} sin leer', other: '%{count} sin leer' },
   allRead: 'Estás al día',
   unread: 'Sin leer',
-  markAllRead: 'Marcar todo como leído',
+  markAllRead: 'Marcar todo leído',
   today: 'Hoy',
   yesterday: 'Ayer',
   empty: {

@@ -8,6 +8,7 @@ export const requests: Messages['requests'] = {
   reject: 'Rechazar',
   approveRequestOf: 'Aprobar la solicitud de %{name}',
   rejectRequestOf: 'Rechazar la solicitud de %{name}',
+  noLongerListed: 'Esta solicitud ya se respondió y no aparece en la lista.',
   detailsTitle: 'Solicitud',
   answered: 'Respuestas recientes',
   empty: {

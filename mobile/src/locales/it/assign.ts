@@ -11,8 +11,8 @@ export const assign: Messages['assign'] = {
   choosePerson: 'Scegli una persona',
   assignTo: 'Assegna a %{name}',
   heldBy: 'Assegnato a %{name}',
-  instructions: 'Istruzioni',
-  instructionsPlaceholder: 'Facoltative',
+  instructions: 'Istruzioni (facoltative)',
+  instructionsPlaceholder: 'Qualcosa di particolare?',
   takeFrom: 'Ora è di %{name}: %{beds}. Avviseremo entrambi.',
   unassign: 'Togli assegnazione',
   assigned: {

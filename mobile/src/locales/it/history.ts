@@ -18,7 +18,7 @@ export const history: Messages['history'] = {
   notesTitle: 'Note',
   extraMinutes: '%{minutes} min extra',
   empty: {
-    title: 'Nessuna attività in questo giorno',
+    title: 'Nessuna attività',
     message: 'Qui trovi letti puliti, tempo extra e note. Prova un altro giorno.',
   },
   export: {

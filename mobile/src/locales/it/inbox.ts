@@ -4,7 +4,7 @@ export const inbox: Messages['inbox'] = {
   unreadCount: { one: '%{count} da leggere', other: '%{count} da leggere' },
   allRead: 'Hai letto tutto',
   unread: 'Da leggere',
-  markAllRead: 'Segna tutto come letto',
+  markAllRead: 'Segna tutto letto',
   today: 'Oggi',
   yesterday: 'Ieri',
   empty: {

@@ -3,10 +3,10 @@ import type { Messages } from '../types';
 export const notes: Messages['notes'] = {
   erased: 'Testo eliminato',
   presets: {
-    guestStillHere: 'Ospite ancora in camera',
+    guestStillHere: 'Ospite in camera',
     belongingsLeft: 'Oggetti dimenticati',
     outOfLinen: 'Biancheria finita',
-    somethingBroken: "C'è qualcosa di rotto",
+    somethingBroken: 'Qualcosa è rotto',
   },
   photo: {
     openHint: 'Apre la foto a schermo intero',

@@ -8,6 +8,7 @@ export const requests: Messages['requests'] = {
   reject: 'Rifiuta',
   approveRequestOf: 'Approva la richiesta di %{name}',
   rejectRequestOf: 'Rifiuta la richiesta di %{name}',
+  noLongerListed: 'Questa richiesta ha già avuto risposta e non è più in elenco.',
   detailsTitle: 'Richiesta',
   answered: 'Risposte recenti',
   empty: {

@@ -36,7 +36,7 @@ async function assignToTom(): Promise<void> {
 test("a room's header assigns the whole room with the instructions", async () => {
   const getSavedBody = await openAssign();
   await openSheetFor(/^Dorm 1,/);
-  fillFields({ Instructions: ' Change curtains ' });
+  fillFields({ 'Instructions (optional)': ' Change curtains ' });
 
   await assignToTom();
 
@@ -112,7 +112,7 @@ test('the instructions move with a reassigned room', async () => {
 test('emptying the instructions clears them', async () => {
   const getSavedBody = await openAssign(HELD_BY_MARIA);
   await openSheetFor(/^Dorm 1,/);
-  fillFields({ Instructions: '' });
+  fillFields({ 'Instructions (optional)': '' });
 
   await pressControl('Assign to Maria');
 
@@ -133,7 +133,7 @@ test('instructions that the form did not show are kept', async () => {
 test('instructions over the limit are refused beside the field', async () => {
   await openAssign();
   await openSheetFor(/^A1,/);
-  fillFields({ Instructions: 'x'.repeat(501) });
+  fillFields({ 'Instructions (optional)': 'x'.repeat(501) });
 
   await assignToTom();
 
@@ -156,13 +156,13 @@ test('Unassign sends no housekeeper', async () => {
 test('offline, the form says so and keeps the input', async () => {
   await openAssign();
   await openSheetFor(/^A1,/);
-  fillFields({ Instructions: 'Change curtains' });
+  fillFields({ 'Instructions (optional)': 'Change curtains' });
   stubApi({});
 
   await assignToTom();
 
   expect(await screen.findByText(/^Can't reach the server/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Instructions')).toHaveDisplayValue('Change curtains');
+  expect(screen.getByLabelText('Instructions (optional)')).toHaveDisplayValue('Change curtains');
 });
 
 test('a hostel without housekeepers leads to Team', async () => {

@@ -62,11 +62,11 @@ test('changing the type keeps a typed name and count', async () => {
   expect(getBedLabels()).toHaveLength(2);
 });
 
-test('"Save and next" proposes the next name with the same beds', async () => {
+test('"Save and add another" proposes the next name with the same beds', async () => {
   await openNewRoomSheet();
   stubApi({ 'POST /rooms': buildRoom() });
   fillFields({ 'Room name': 'Dorm A', 'Number of beds': '2' });
-  await pressControl('Save and next');
+  await pressControl('Save and add another');
   await waitFor(() => expect(screen.getByLabelText('Room name')).toHaveDisplayValue('Dorm B'));
   expect(getBedLabels()).toEqual(['A1', 'A2']);
 });

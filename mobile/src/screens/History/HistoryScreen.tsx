@@ -10,7 +10,7 @@ import {
   ScreenScroll,
 } from '../../components/ui';
 import { useBoard } from '../../hooks/useBoard';
-import { useTranslation } from '../../locales';
+import { capitalize, useTranslation } from '../../locales';
 import { refreshBoard } from '../../stores/boardStore';
 import { DayReport } from './DayReport';
 import { ExportSheet } from './ExportSheet';
@@ -29,7 +29,7 @@ export function HistoryScreen() {
     <Screen>
       <ScreenHeader
         title={t('history.title')}
-        subtitle={date && formatDay(date)}
+        subtitle={date && capitalize(formatDay(date))}
         onBack={navigation.goBack}
         actions={
           <IconButton

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText, PressableScale } from '../../components/ui';
 import { getMonth, getWeeks, isInRange, type DateRange } from '../../domain/calendarDates';
-import { useTranslation } from '../../locales';
+import { capitalize, useTranslation } from '../../locales';
 import { createStyles, radius, sizes, spacing } from '../../theme';
 import { Stepper } from './Stepper';
 
@@ -67,7 +67,7 @@ export function MonthCalendar({ selection, maxDate, onPick }: Props) {
         onStep={(offset) => setMonth(getMonth(month.startDate, offset))}
       >
         <AppText variant="heading" align="center" role="heading">
-          {formatPattern(month.startDate, 'LLLL yyyy')}
+          {capitalize(formatPattern(month.startDate, 'LLLL yyyy'))}
         </AppText>
       </Stepper>
       <View aria-hidden style={styles.week}>

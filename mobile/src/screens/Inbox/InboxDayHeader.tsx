@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SectionHeader } from '../../components/ui';
-import { useTranslation } from '../../locales';
+import { capitalize, useTranslation } from '../../locales';
 import { getServerTime } from '../../stores/clock';
 import { spacing } from '../../theme';
 
@@ -12,7 +12,7 @@ export function InboxDayHeader({ date, trailing }: { date: string; trailing: Rea
   const { t, formatDay, formatPattern } = useTranslation();
   const today = formatPattern(getServerTime(), 'yyyy-MM-dd');
   const ageInDays = differenceInCalendarDays(parseISO(today), parseISO(date));
-  const title = [t('inbox.today'), t('inbox.yesterday')][ageInDays] ?? formatDay(date);
+  const title = [t('inbox.today'), t('inbox.yesterday')][ageInDays] ?? capitalize(formatDay(date));
 
   return (
     <View style={styles.header}>

@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 
 import { IconButton, Screen, ScreenHeader } from '../../components/ui';
 import { useBoard } from '../../hooks/useBoard';
-import { useTranslation } from '../../locales';
+import { capitalize, useTranslation } from '../../locales';
 import { LiveBoardContent } from './LiveBoardContent';
 import { useProgressSummary } from './useProgressSummary';
 
@@ -30,7 +30,7 @@ export function FullScreenLiveBoardScreen() {
     <Screen>
       <ScreenHeader
         title={summary ?? t('liveBoard.title')}
-        subtitle={view ? formatDay(view.date) : undefined}
+        subtitle={view ? capitalize(formatDay(view.date)) : undefined}
         actions={
           <IconButton
             icon="contract"

@@ -8,7 +8,7 @@ import { SettingsButton } from '../../components/SettingsButton';
 import { FailedState, Screen, ScreenHeader, ScreenScroll, Skeleton } from '../../components/ui';
 import type { Report } from '../../domain/report';
 import { useBoard } from '../../hooks/useBoard';
-import { useTranslation } from '../../locales';
+import { capitalize, useTranslation } from '../../locales';
 import { refreshBoard } from '../../stores/boardStore';
 import { MyRoomList } from './MyRoomList';
 import { NoAssignments } from './NoAssignments';
@@ -20,7 +20,9 @@ export function MyRoomsScreen() {
 
   // A notice above the list would shift the beds each time the connection drops.
   const describeDate = (date: string) =>
-    isStale ? t('myRooms.stale', { date: formatPattern(date, 'd MMM') }) : formatDay(date);
+    isStale
+      ? t('myRooms.stale', { date: formatPattern(date, 'd MMM') })
+      : capitalize(formatDay(date));
 
   return (
     <Screen>

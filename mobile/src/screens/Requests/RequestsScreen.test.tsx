@@ -25,12 +25,16 @@ const PENDING_ROUTES = { 'GET /requests': { pending: [PENDING], answered: [] } }
 const ANSWER = { ...PENDING, resolvedBy: buildAccount().user, resolvedAt: '2027-01-10T09:40:00Z' };
 const APPROVED: RoomRequest = { ...ANSWER, status: 'approved', approvedRoom: buildRoom() };
 
-function renderRequests(routes: Parameters<typeof stubApi>[0], board = buildBoard()) {
+function renderRequests(
+  routes: Parameters<typeof stubApi>[0],
+  board = buildBoard(),
+  requestId?: string,
+) {
   seedStores({ board });
   const requests = stubApi(routes);
   renderWithProviders(
     <Tab.Navigator screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Requests" component={RequestsScreen} />
+      <Tab.Screen name="Requests" component={RequestsScreen} initialParams={{ requestId }} />
     </Tab.Navigator>,
   );
   return requests;
@@ -52,6 +56,12 @@ it('says so when no request is waiting', async () => {
   renderRequests({ 'GET /requests': { pending: [], answered: [] } });
 
   expect(await screen.findByText('No requests waiting')).toBeOnTheScreen();
+});
+
+it('explains why an old request does not open', async () => {
+  renderRequests(PENDING_ROUTES, buildBoard(), 'unlisted-request');
+
+  expect(await screen.findByText(/is no longer listed/)).toBeOnTheScreen();
 });
 
 it('shows a failure instead of the empty state', async () => {

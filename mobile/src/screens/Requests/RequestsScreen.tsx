@@ -1,5 +1,6 @@
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 
+import type { RoomRequest, RoomRequestList } from '../../api/requests';
 import { NotificationPrompt } from '../../components/NotificationPrompt';
 import { SettingsButton } from '../../components/SettingsButton';
 import {
@@ -9,6 +10,7 @@ import {
   Screen,
   ScreenHeader,
   ScreenScroll,
+  showToast,
   StaleLine,
 } from '../../components/ui';
 import { useRoomRequests } from '../../hooks/useRoomRequests';
@@ -17,14 +19,33 @@ import type { TabScreenProps } from '../../navigation/types';
 import { RequestList } from './RequestList';
 import { RequestSheet } from './RequestSheet';
 
+function findRequest(list: RoomRequestList, requestId?: string): RoomRequest | undefined {
+  return [...list.pending, ...list.answered].find(({ id }) => id === requestId);
+}
+
 /** The route's parameters hold the open sheet, so that an inbox entry or a push can open one. */
 export function RequestsScreen({ navigation, route }: TabScreenProps<'Requests'>) {
   const { t } = useTranslation();
   const { data, error, refetch } = useRoomRequests();
   const { requestId, step } = route.params ?? {};
-  const request = data && [...data.pending, ...data.answered].find(({ id }) => id === requestId);
+  const request = data && findRequest(data, requestId);
   const pendingCount = data?.pending.length ?? 0;
   const closeSheet = useCallback(() => navigation.replaceParams({}), [navigation]);
+  const isUnlisted = Boolean(requestId && data && !request);
+
+  // The cached list may predate the request, so only a fresh list shows that it is too old.
+  useEffect(() => {
+    if (!isUnlisted) return;
+    let isCurrent = true;
+    void refetch().then((result) => {
+      if (!isCurrent || !result.isSuccess || findRequest(result.data, requestId)) return;
+      showToast(t('requests.noLongerListed'));
+      closeSheet();
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [isUnlisted, requestId, refetch, closeSheet, t]);
 
   return (
     <Screen>

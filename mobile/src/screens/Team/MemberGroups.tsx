@@ -72,6 +72,7 @@ function MemberRow({ user, onPress }: { user: User; onPress: () => void }) {
       title={title}
       titleColor={user.active ? 'text' : 'textSecondary'}
       subtitle={getLogin(user)}
+      subtitleLineCount={1}
       trailing={status ? <Tag label={status} tone="warning" /> : undefined}
       onPress={onPress}
     />
