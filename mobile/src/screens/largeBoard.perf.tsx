@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { configure, measureFunction, measureRenders } from 'reassure';
+import { configure, measureFunction, measureRenders, type MeasureResults } from 'reassure';
 
 import { writeBeds } from '../stores/writeActions';
 import {
@@ -19,18 +19,26 @@ const SCENARIOS: Record<string, () => Promise<void>> = {
   'mount and bed event': receiveBedEvent,
 };
 
+/** reassure prints figures only when it compares them with a baseline. */
+function printResults({ meanDuration }: MeasureResults): void {
+  const name = expect.getState().currentTestName;
+  process.stdout.write(`| ${name}, mean | ${meanDuration.toFixed(1)} ms |\n`);
+}
+
 describe.each([1020, 5000])('%i beds', (bedCount) => {
   describe.each(BOARD_SCREENS)('$name', (boardScreen) => {
     it.each(Object.entries(SCENARIOS))('%s', async (_name, runScenario) => {
-      await measureRenders(createScreenElement(boardScreen), {
+      const results = await measureRenders(createScreenElement(boardScreen), {
         beforeEach: () => seedLargeBoard(boardScreen, bedCount),
         scenario: () => act(runScenario),
       });
+      printResults(results);
     });
   });
 
   it('queues a tap and rebuilds the view', async () => {
     seedLargeBoard(BOARD_SCREENS[0]!, bedCount);
-    await measureFunction(() => writeBeds(['bed-1'], { cleanStatus: 'clean' }), { runs: 50 });
+    const tapBed = () => writeBeds(['bed-1'], { cleanStatus: 'clean' });
+    printResults(await measureFunction(tapBed, { runs: 50 }));
   });
 });
