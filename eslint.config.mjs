@@ -24,6 +24,16 @@ const devZone = {
   message: 'Production code receives stand-ins as arguments and never imports them.',
 };
 
+const NON_TEXT_ELEMENT = 'JSXElement:not([openingElement.name.name=/Text$|^Title$/])';
+
+const rawTextRestriction = {
+  selector: [
+    `${NON_TEXT_ELEMENT} > JSXText[value=/\\S/]`,
+    `${NON_TEXT_ELEMENT} > JSXExpressionContainer > Literal`,
+  ].join(', '),
+  message: 'React Native rejects a string outside a text component, although a browser shows it.',
+};
+
 export default defineConfig([
   globalIgnores([
     'backend/',
@@ -52,6 +62,7 @@ export default defineConfig([
         'error',
         { name: '__DEV__', message: 'Pass a service in from the dev entry instead.' },
       ],
+      'no-restricted-syntax': ['error', rawTextRestriction],
     },
   },
   {
