@@ -31,3 +31,15 @@ test('a time ahead of the phone clock reads as just now', () => {
   const { formatAge } = createDateFormatters('en', 'UTC');
   expect(formatAge('2027-01-10T09:05:00Z', Date.parse('2027-01-10T09:00:00Z'))).toBe('just now');
 });
+
+test("a time zone that the phone lacks falls back to the phone's own", () => {
+  const { formatTime } = createDateFormatters('en', 'Europe/Unknown');
+
+  expect(formatTime(new Date(2027, 0, 10, 9, 12).getTime())).toBe('09:12');
+});
+
+test('a timestamp with microseconds and an offset is converted', () => {
+  const { formatDateTime } = createDateFormatters('en', 'Asia/Kolkata');
+
+  expect(formatDateTime('2027-01-10T20:12:00.123456+00:00')).toBe('11 Jan, 01:42');
+});

@@ -1,8 +1,7 @@
-import { tzOffset } from '@date-fns/tz';
 import { rawTimeZones } from '@vvo/tzdb';
 
 import { normalizeSearchText } from '../../domain/searchText';
-import { translateCityName, type Language } from '../../locales';
+import { isKnownTimeZone, translateCityName, type Language } from '../../locales';
 
 const MAX_RESULT_COUNT = 30;
 
@@ -16,11 +15,6 @@ export type TimeZoneMatch = {
 export function getTimeZoneCity(language: Language, timeZone: string): string {
   const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
   return translateCityName(language, city);
-}
-
-/** An older phone lacks the newest zones, and could not display their times. */
-function isKnownToPhone(timeZone: string): boolean {
-  return !Number.isNaN(tzOffset(timeZone, new Date()));
 }
 
 /** Returns the zones whose name, country or main cities contain `query`, city names first. */
@@ -41,7 +35,7 @@ export function searchTimeZones(language: Language, query: string): TimeZoneMatc
       const matchedName = [...mainCities, countryName].find(containsQuery);
       return matchedName ? [{ timeZone, matchedName }] : [];
     })
-    .filter(({ timeZone }) => isKnownToPhone(timeZone))
     .sort((first, second) => Number(startsWithQuery(second)) - Number(startsWithQuery(first)))
-    .slice(0, MAX_RESULT_COUNT);
+    .slice(0, MAX_RESULT_COUNT)
+    .filter(({ timeZone }) => isKnownTimeZone(timeZone));
 }
