@@ -9,6 +9,6 @@ export async function shareFile({ name, mimeType, content }: SharedFile): Promis
   if (directory.exists) directory.delete();
   directory.create();
   const file = new File(directory, name);
-  await file.write(content);
+  file.write(content);
   await shareAsync(file.uri, { mimeType });
 }
