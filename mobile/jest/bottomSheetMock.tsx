@@ -8,14 +8,16 @@ import {
 import { ScrollView, TextInput, View } from 'react-native';
 
 type ModalProps = PropsWithChildren<{
-  ref: Ref<{ present: () => void }>;
+  ref: Ref<{ present: () => void; dismiss: () => void }>;
   footerComponent?: (props: object) => ReactNode;
 }>;
+
+export const dismissModal = jest.fn();
 
 /** Renders in place once presented. The real modal waits for native layout events. */
 export function BottomSheetModal({ ref, footerComponent, children }: ModalProps) {
   const [isPresented, setIsPresented] = useState(false);
-  useImperativeHandle(ref, () => ({ present: () => setIsPresented(true) }));
+  useImperativeHandle(ref, () => ({ present: () => setIsPresented(true), dismiss: dismissModal }));
 
   if (!isPresented) return null;
   return (

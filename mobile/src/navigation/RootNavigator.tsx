@@ -5,6 +5,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { Account } from '../api/types';
 import { InterruptedReportSheet } from '../components/reports/InterruptedReportSheet';
 import { SyncStatus } from '../components/sync/SyncStatus';
+import { BehindSheets } from '../components/ui';
 import { AssignScreen } from '../screens/Assign/AssignScreen';
 import { ChangeTemporaryPasswordScreen } from '../screens/Auth/ChangeTemporaryPasswordScreen';
 import { ForgotPasswordScreen } from '../screens/Auth/ForgotPasswordScreen';
@@ -94,10 +95,12 @@ export function RootNavigator({ account }: { account: Account | null }) {
   return (
     <NavigationContainer ref={navigationRef} theme={theme}>
       <BottomSheetModalProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {getScreens(account)}
-        </Stack.Navigator>
-        {account && !account.mustChange && <SyncStatus />}
+        <BehindSheets>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            {getScreens(account)}
+          </Stack.Navigator>
+          {account && !account.mustChange && <SyncStatus />}
+        </BehindSheets>
         {account && <InterruptedReportSheet userId={account.user.id} />}
       </BottomSheetModalProvider>
     </NavigationContainer>

@@ -1,4 +1,6 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+// On Android, a sheet's pan gesture takes the touch from React Native's own ScrollView.
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { spacing } from '../../theme';
 import { Chip } from './Chip';

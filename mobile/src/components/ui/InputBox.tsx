@@ -1,13 +1,10 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { use, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { createStyles, radius, sizes, spacing, textVariants, useColors } from '../../theme';
 import { IsInSheetContext } from './SheetContext';
+import { SheetTextInput } from './SheetTextInput';
 import { useControlFill } from './SurfaceContext';
-
-// BottomSheetTextInput forwards its ref to a TextInput, but declares the gesture handler's type.
-const SheetTextInput = BottomSheetTextInput as unknown as typeof TextInput;
 
 export type InputBoxProps = TextInputProps & {
   ref?: Ref<TextInput>;

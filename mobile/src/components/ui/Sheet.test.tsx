@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
+import { dismissModal } from '../../../jest/bottomSheetMock';
 import { pressControl } from '../../testing/interactions';
 import { renderWithProviders } from '../../testing/renderWithProviders';
 import { ConfirmSheet } from './ConfirmSheet';
@@ -26,6 +28,24 @@ describe('Sheet', () => {
     await pressControl('Cancel');
     await pressControl('Discard');
     expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  test('the keyboard hides for the discard question', async () => {
+    renderWithProviders(<Sheet title="Note" isDirty onClose={onClose} />);
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await pressControl('Cancel');
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+  });
+
+  test('unmounting dismisses the modal', () => {
+    const { unmount } = renderWithProviders(<Sheet title="Note" onClose={onClose} />);
+    dismissModal.mockClear();
+
+    unmount();
+
+    expect(dismissModal).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -2,6 +2,7 @@ import {
   BottomSheetBackdrop,
   BottomSheetModal,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import {
   useCallback,
@@ -11,15 +12,17 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useTranslation } from '../../locales';
 import { createStyles, radius, sheetTiming, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
+import { SheetLayer } from './SheetLayer';
 import { SheetLayout } from './SheetLayout';
 
 type Props = PropsWithChildren<{
@@ -45,13 +48,17 @@ export function Sheet({
   isFullHeight = false,
   ...layoutProps
 }: Props) {
-  const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
 
-  const requestClose = () => (isDirty ? setIsAskingToDiscard(true) : onClose());
+  function requestClose() {
+    if (!isDirty) return onClose();
+    // A tap on the backdrop lowers the sheet, which would put the question behind the keyboard.
+    Keyboard.dismiss();
+    setIsAskingToDiscard(true);
+  }
   useBackHandler(requestClose);
 
   // The modal outlives this component by its closing animation. The ref is null by then, so a
@@ -65,16 +72,22 @@ export function Sheet({
   });
 
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
-    return () => Keyboard.dismiss();
+    modal?.present();
+    return () => {
+      // Unmounting alone starts a close that the hiding keyboard cancels, and the modal then stays
+      // mounted off screen. The close of dismiss() cannot be interrupted.
+      modal?.dismiss();
+      Keyboard.dismiss();
+    };
   }, []);
 
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (
       <BottomSheetBackdrop
         {...backdropProps}
-        accessible={false}
+        {...UNLABELLED_PROPS}
         opacity={0.4}
         appearsOnIndex={0}
         disappearsOnIndex={-1}
@@ -88,7 +101,7 @@ export function Sheet({
   return (
     <BottomSheetModal
       ref={modalRef}
-      accessible={false}
+      {...UNLABELLED_PROPS}
       stackBehavior="push"
       topInset={top + spacing.sm}
       snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
@@ -96,9 +109,10 @@ export function Sheet({
       enablePanDownToClose={!isDirty}
       keyboardBlurBehavior="restore"
       animationConfigs={sheetTiming}
+      containerComponent={SheetLayer}
       backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
       handleComponent={null}
-      backgroundStyle={styles.background}
       style={{ marginHorizontal: Math.max((width - sizes.maxContentWidth) / 2, 0) }}
       onDismiss={() => handlersRef.current?.onClose()}
     >
@@ -117,11 +131,17 @@ export function Sheet({
   );
 }
 
+/** Replaces the library's background, which screen readers announce as an adjustable control. */
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
 function DiscardQuestion({ onDiscard, onKeep }: { onDiscard: () => void; onKeep: () => void }) {
   const { t } = useTranslation();
+  useAnnouncement(t('common.discard.question'));
   return (
     <>
-      <AppText variant="bodyStrong" align="center" role="alert" aria-live="assertive">
+      <AppText variant="bodyStrong" align="center" role="alert">
         {t('common.discard.question')}
       </AppText>
       <ButtonRow>
@@ -134,9 +154,12 @@ function DiscardQuestion({ onDiscard, onKeep }: { onDiscard: () => void; onKeep:
 
 const FULL_HEIGHT = ['100%'];
 
+/** Removes the library's English labels. */
+const UNLABELLED_PROPS = { accessible: false, accessibilityLabel: null, accessibilityRole: null };
+
 const useStyles = createStyles((colors) => ({
   background: {
-    borderRadius: 0,
+    pointerEvents: 'none',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,

@@ -44,6 +44,7 @@ export function SheetLayout({ title, subtitle, closeLabel, footer, onClose, chil
           aria-modal
           onAccessibilityEscape={onClose}
           onLayout={scrollToFocusedInput}
+          onFocus={scrollToFocusedInput}
           style={styles.sheet}
         >
           <View
@@ -67,7 +68,12 @@ export function SheetLayout({ title, subtitle, closeLabel, footer, onClose, chil
               </PressableScale>
             </View>
             {Boolean(subtitle) && (
-              <AppText variant="secondary" color="textSecondary" numberOfLines={3}>
+              <AppText
+                variant="secondary"
+                color="textSecondary"
+                numberOfLines={3}
+                maxFontSizeMultiplier={1.4}
+              >
                 {subtitle}
               </AppText>
             )}

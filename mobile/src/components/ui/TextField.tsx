@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTranslation } from '../../locales';
 import { spacing } from '../../theme';
 import { AppText } from './AppText';
@@ -28,6 +29,7 @@ export function TextField({
 }: TextFieldProps) {
   const { t } = useTranslation();
   const [isRevealed, setIsRevealed] = useState(false);
+  useAnnouncement(error && `${label}: ${error}`);
   const message = error ?? hint;
   const characterCount = inputProps.value?.length ?? 0;
 
@@ -73,7 +75,6 @@ export function TextField({
           variant="secondary"
           color={error ? 'danger' : 'textSecondary'}
           role={error ? 'alert' : undefined}
-          aria-live="polite"
         >
           {message}
         </AppText>

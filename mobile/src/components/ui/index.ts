@@ -34,6 +34,8 @@ export * from './SearchField';
 export * from './SectionHeader';
 export * from './SegmentedControl';
 export * from './Sheet';
+export * from './SheetLayer';
+export * from './SheetTextInput';
 export * from './Skeleton';
 export * from './StaleLine';
 export * from './SurfaceContext';

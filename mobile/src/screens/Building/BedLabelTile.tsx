@@ -1,9 +1,8 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { memo } from 'react';
 import { View } from 'react-native';
 
 import { BED_HEAD_LENGTH, BedLinen } from '../../components/BedLinen';
-import { AppText, PressableScale } from '../../components/ui';
+import { AppText, PressableScale, SheetTextInput } from '../../components/ui';
 import { useTranslation } from '../../locales';
 import { createStyles, sizes, spacing, textVariants, type Tone } from '../../theme';
 
@@ -43,7 +42,7 @@ export function BedLabelInput({ label, accessibilityLabel, hasError, onChangeTex
   return (
     <View style={styles.tile}>
       <Linen tone={hasError ? 'danger' : 'primary'} />
-      <BottomSheetTextInput
+      <SheetTextInput
         aria-label={accessibilityLabel}
         value={label}
         autoCorrect={false}
