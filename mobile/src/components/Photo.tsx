@@ -52,6 +52,8 @@ export function Photo({ url, label, contentFit = 'cover', isCompact = false, sty
       <Image
         source={getImageSource(url)}
         accessibilityLabel={label}
+        // A disk cache would keep photos on the phone after a sign-out or an erasure.
+        cachePolicy="memory"
         contentFit={contentFit}
         onLoad={() => setStatus('loaded')}
         onError={() => setStatus('failed')}

@@ -56,7 +56,9 @@ export function useMarkInboxRead() {
       );
       return previousData;
     },
-    onError: (_error, _body, previousData) => queryClient.setQueryData(queryKey, previousData),
+    // A sign-out empties the cache and aborts the request. The entries then stay removed.
+    onError: (_error, _body, previousData) =>
+      queryClient.setQueryData(queryKey, (data) => data && previousData),
     onSettled: () => void queryClient.invalidateQueries({ queryKey }),
   });
 }

@@ -9,11 +9,13 @@ import { queryClient } from '../api/queryClient';
 import type { Account, Hostel, Language, Schemas, Session } from '../api/types';
 import { countWaitingChanges } from '../domain/pendingWrite';
 import { getServices } from '../services/registry';
+import { eraseAccountData } from './accountErasure';
 import { restoreBoard, useBoardStore } from './boardStore';
-import { rememberLogin, removeRecentLogin, restoreDevice } from './deviceStore';
+import { rememberLogin, restoreDevice } from './deviceStore';
 import { addNotice, useNoticeStore } from './noticeStore';
 import { getUserKey, ignoreStorageError, readValue, removeValues, writeValue } from './storage';
-import { removeWrite, restoreWriteQueue, useWriteQueueStore } from './writeQueueStore';
+import { useUndoStore } from './undoStore';
+import { restoreWriteQueue, useWriteQueueStore } from './writeQueueStore';
 
 interface StoredAccount {
   account: Account | null;
@@ -150,6 +152,7 @@ async function closeSession(userId: string): Promise<void> {
   useBoardStore.setState(useBoardStore.getInitialState());
   useWriteQueueStore.setState(useWriteQueueStore.getInitialState());
   useNoticeStore.setState(useNoticeStore.getInitialState());
+  useUndoStore.setState(useUndoStore.getInitialState());
   queryClient.clear();
   await Promise.all([
     getServices().tokenStorage.clear(),
@@ -169,18 +172,15 @@ export async function signOut(): Promise<void> {
 
 /** Signs out because the server refused the session with `errorCode`, and tells the user. */
 export async function endSession(errorCode: ApiErrorCode): Promise<void> {
-  const userId = getState().account?.user.id;
-  if (!userId) return;
-  const { writes } = useWriteQueueStore.getState();
-  const isErased = errorCode === 'account_erased';
-  if (isErased) {
-    writes.forEach((write) => removeWrite(write.id));
-    removeRecentLogin(userId);
+  const { account } = getState();
+  if (!account) return;
+
+  if (errorCode === 'account_erased') {
+    await Promise.all([closeSession(account.user.id), eraseAccountData(account)]);
+    addNotice({ kind: 'accountErased' });
+  } else {
+    const waitingChangeCount = countWaitingChanges(useWriteQueueStore.getState().writes);
+    await closeSession(account.user.id);
+    addNotice({ kind: 'sessionEnded', waitingChangeCount });
   }
-  await closeSession(userId);
-  addNotice(
-    isErased
-      ? { kind: 'accountErased' }
-      : { kind: 'sessionEnded', waitingChangeCount: countWaitingChanges(writes) },
-  );
 }

@@ -9,15 +9,15 @@ type Resource = keyof typeof queryKeys | 'board' | 'account';
 /** What each socket event makes stale. `bed.updated` carries its beds, so it needs no refetch. */
 const STALE_RESOURCES: Record<EventName, Resource[]> = {
   'bed.updated': ['history'],
-  'board.changed': ['board', 'rooms', 'liveBoard', 'history', 'tickets'],
+  'board.changed': ['board', 'rooms', 'liveBoard', 'history', 'tickets', 'requests', 'inbox'],
   'assignment.created': ['board', 'rooms'],
   'room.updated': ['board', 'rooms', 'liveBoard', 'history'],
   'request.created': ['requests'],
-  'request.resolved': ['requests', 'board'],
+  'request.resolved': ['requests', 'board', 'inbox'],
   'inbox.updated': ['inbox'],
   'notification.pushed': [],
   'ticket.updated': ['tickets', 'liveBoard'],
-  'team.updated': ['team', 'board', 'history', 'tickets', 'requests'],
+  'team.updated': ['team', 'board', 'rooms', 'history', 'tickets', 'requests', 'inbox'],
   'account.updated': ['account'],
 };
 

@@ -6,6 +6,7 @@ import { refreshBoard } from '../stores/boardStore';
 import { removeRecentLogin, useDeviceStore } from '../stores/deviceStore';
 import { chooseLanguage, getLanguage } from '../stores/language';
 import { signOut, useSessionStore } from '../stores/sessionStore';
+import { cleanBeds, undoCleaning } from '../stores/undoStore';
 import { writeBeds } from '../stores/writeActions';
 import { MARIA_ID } from '../testing/sync/ModelHostel';
 import { advanceTime, HOUR_MS, MINUTE_MS, SimulatedPhone } from '../testing/sync/SimulatedPhone';
@@ -69,6 +70,13 @@ describe('the next user', () => {
     await signOut();
     expect(queryClient.getQueryData(queryKeys.inbox)).toBeUndefined();
     expect(await AsyncStorage.getAllKeys()).not.toContainEqual(expect.stringContaining(MARIA_ID));
+  });
+
+  it("cannot undo the previous user's cleaning", async () => {
+    cleanBeds(['bed-1'], 'A1 marked clean');
+    await signOut();
+    await phone.signIn('tom');
+    expect(undoCleaning(['bed-1'])).toBe(false);
   });
 
   it('gets their own language', async () => {

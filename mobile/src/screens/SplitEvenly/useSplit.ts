@@ -27,6 +27,8 @@ export function useSplit(
     queryFn: () => fetchSplitProposal(personIds),
     enabled: personIds.length > 0,
     placeholderData: keepPreviousData,
+    // The poll's invalidation must not replace a proposal that the manager is reading.
+    staleTime: 'static',
     gcTime: 0,
   });
   const shares = getShares(view, people, proposal.data?.shares ?? [], moves);
