@@ -13,11 +13,11 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 /** @returns {import('jest').Config} */
-function createProject(platform) {
+function createProject(platform, testMatch) {
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
-    testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+    testMatch,
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/jest/setup.ts'],
@@ -34,4 +34,12 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 30_000 };
+module.exports = {
+  projects: [
+    createProject('ios', ['<rootDir>/src/**/*.test.{ts,tsx}']),
+    // Only components and native services differ between the platforms.
+    createProject('android', ['<rootDir>/src/**/*.test.tsx', '<rootDir>/src/services/*.test.ts']),
+  ],
+  // The first test of a file also compiles the modules that React Native loads lazily.
+  testTimeout: 120_000,
+};

@@ -1,6 +1,11 @@
+import failOnConsole from 'jest-fail-on-console';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+failOnConsole();
+
+// Every test starts at the same instant on fake timers, so none depends on the machine's speed.
+beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-10T12:00:00Z') }));
 
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottomSheetMock'));
 

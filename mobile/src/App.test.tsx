@@ -9,7 +9,6 @@ import { pressControl } from './testing/interactions';
 import { seedStores } from './testing/stores';
 
 jest.mock('./sync/startSync');
-jest.useFakeTimers();
 
 function renderApp(seed: Parameters<typeof seedStores>[0]) {
   seedStores(seed);

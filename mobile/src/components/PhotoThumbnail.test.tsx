@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
+import { tapButton } from '../testing/interactions';
 import { renderWithProviders } from '../testing/renderWithProviders';
 import { seedStores } from '../testing/stores';
 import { PhotoThumbnail } from './PhotoThumbnail';
@@ -20,6 +21,10 @@ it("loads from the API's address and caches without the signature", () => {
   });
 });
 
+it('keeps no copy on disk', () => {
+  expect(renderThumbnail().props.cachePolicy).toBe('memory');
+});
+
 it('loads a local file as it is', () => {
   const uri = 'file:///photos/1.jpg';
 
@@ -35,8 +40,8 @@ it('says when the photo could not be loaded', () => {
 it('shows the viewer from a tap until Close', () => {
   renderThumbnail();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Photo from Maria' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  tapButton('Photo from Maria');
+  tapButton('Close');
 
   expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
 });

@@ -1,7 +1,7 @@
-import { setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
 
 import { useTranslation } from '../locales';
+import { copyText } from './copyText';
 import { Button, ButtonRow, showToast } from './ui';
 
 type Props = {
@@ -14,12 +14,6 @@ type Props = {
 export function ShareButtons({ message, clipboardText = message }: Props) {
   const { t } = useTranslation();
 
-  async function copyText() {
-    const isCopied = await setStringAsync(clipboardText).catch(() => false);
-    if (isCopied) showToast(t('hostel.sharing.copied'), 'success');
-    else showToast(t('hostel.sharing.copyFailed'), 'error');
-  }
-
   async function shareMessage() {
     await Share.share({ message }).catch(() => showToast(t('hostel.sharing.shareFailed'), 'error'));
   }
@@ -30,7 +24,7 @@ export function ShareButtons({ message, clipboardText = message }: Props) {
         variant="soft"
         icon="copy-outline"
         label={t('hostel.sharing.copy')}
-        onPress={copyText}
+        onPress={() => copyText(t, clipboardText, t('hostel.sharing.copied'))}
       />
       <Button icon="share-outline" label={t('hostel.sharing.share')} onPress={shareMessage} />
     </ButtonRow>

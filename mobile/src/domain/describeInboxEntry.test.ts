@@ -5,7 +5,7 @@ import {
   buildInboxEntry,
   buildNote,
   buildRoomRequest,
-} from '../testing/messageBuilders';
+} from '../testing/reportBuilders';
 import { describeInboxEntry } from './describeInboxEntry';
 
 it.each<[string, string, Partial<InboxEntry>]>([

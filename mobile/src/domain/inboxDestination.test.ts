@@ -1,4 +1,4 @@
-import { buildInboxEntry } from '../testing/messageBuilders';
+import { buildInboxEntry } from '../testing/reportBuilders';
 import { getInboxDestination } from './inboxDestination';
 
 const ROOM_DETAIL = { screen: 'RoomDetail', roomId: 'room-1' };

@@ -55,7 +55,7 @@ export function createDateFormatters(language: Language, timeZone?: string) {
     /** "10 Jan, 10:12" */
     formatDateTime: (input: DateInput) => formatPattern(input, 'd MMM, p'),
     /** "5 minutes ago" */
-    formatAge: (input: DateInput, now: number = Date.now()) => {
+    formatAge: (input: DateInput, now: number) => {
       const date = new Date(input);
       if (now - date.getTime() < MINUTE_MS) return t('common.justNow');
       return formatDistanceStrict(date, now, { ...options, addSuffix: true });

@@ -11,6 +11,7 @@ import {
 import { renderWithProviders } from '../testing/renderWithProviders';
 
 configure({ testingLibrary: { render: renderWithProviders, cleanup: () => screen.unmount() } });
+beforeEach(() => jest.useRealTimers());
 jest.setTimeout(300_000);
 
 const SCENARIOS: Record<string, () => Promise<void>> = {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import * as roomCardModule from '../components/RoomCard';
+import { advanceTimeInAct } from '../testing/interactions';
 import {
   BOARD_SCREENS,
   createScreenElement,
@@ -15,14 +16,11 @@ function getRenderedRoomNames(): string[] {
   return [...new Set(roomCardSpy.mock.calls.map(([props]) => props.name))];
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe.each(BOARD_SCREENS)('$name', (boardScreen) => {
   async function renderBoard(bedCount: number): Promise<void> {
     seedLargeBoard(boardScreen, bedCount);
     renderWithProviders(createScreenElement(boardScreen));
-    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await advanceTimeInAct(1000);
   }
 
   it('renders one room card for a tap at 1,020 beds', async () => {

@@ -1,7 +1,7 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 
-import { buildInboxEntry } from '../testing/messageBuilders';
+import { buildInboxEntry } from '../testing/reportBuilders';
 import { seedStores } from '../testing/stores';
 import { stubApi } from '../testing/stubApi';
 import { localPushGateway, PUSH_TASK_NAME } from './localPushGateway';

@@ -6,8 +6,8 @@ import type { PushPermission } from '../services/types';
 import { useSessionStore } from '../stores/sessionStore';
 import { waitForStorage } from '../stores/storage';
 import { buildAccount } from '../testing/builders';
-import { buildInboxEntry } from '../testing/messageBuilders';
 import { createTestPushGateway } from '../testing/pushGateway';
+import { buildInboxEntry } from '../testing/reportBuilders';
 import { seedStores } from '../testing/stores';
 import { deliverEntry, refreshPushRegistration, startPush } from './push';
 

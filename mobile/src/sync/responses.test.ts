@@ -91,12 +91,7 @@ describe('a write that makes the server fail', () => {
     await failWrite(5);
     removeWrite(phone.getWrites()[0]!.id);
     await advanceTime();
-    expect(
-      phone
-        .getBeds()
-        .map((bed) => bed.cleanStatus)
-        .slice(0, 2),
-    ).toEqual(['pending', 'clean']);
+    expect(phone.getCleanStatuses().slice(0, 2)).toEqual(['pending', 'clean']);
     expect(phone.getWrites()).toEqual([]);
   });
 });
@@ -166,12 +161,7 @@ describe('another 4xx', () => {
     writeBeds(['bed-2'], { cleanStatus: 'clean' });
     await advanceTime();
 
-    expect(
-      phone
-        .getBeds()
-        .map((bed) => bed.cleanStatus)
-        .slice(0, 2),
-    ).toEqual(['pending', 'clean']);
+    expect(phone.getCleanStatuses().slice(0, 2)).toEqual(['pending', 'clean']);
     expect(phone.getNotices()).toMatchObject([
       { kind: 'writeRejected', write: { rejections: [{ reason, bedIds: ['bed-1'] }] } },
     ]);

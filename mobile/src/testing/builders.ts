@@ -47,6 +47,13 @@ export function buildBed(overrides: Partial<Bed> = {}): Bed {
   };
 }
 
+/** Returns beds of the default room, with ids `bed-<label>`. */
+export function buildBeds(bedsByLabel: Record<string, Partial<Bed>>): Bed[] {
+  return Object.entries(bedsByLabel).map(([label, overrides]) =>
+    buildBed({ id: `bed-${label}`, label, ...overrides }),
+  );
+}
+
 export function buildPerson(overrides: Partial<Person> = {}): Person {
   return {
     id: 'housekeeper-1',

@@ -1,24 +1,20 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 
+import { queryClient } from '../api/queryClient';
 import { ToastHost } from '../components/ui';
 import { TranslationProvider, type Language } from '../locales';
 
 type Options = { language?: Language; timeZone?: string };
 
-/** Renders `element` inside the app's providers, with an empty query cache that never retries. */
+/** Renders `element` inside the app's providers, with an empty query cache. */
 export function renderWithProviders(
   element: ReactElement,
   { language = 'en', timeZone = 'UTC' }: Options = {},
 ) {
-  const queryClient = new QueryClient({
-    defaultOptions: {
-      queries: { retry: false, gcTime: Infinity },
-      mutations: { gcTime: Infinity },
-    },
-  });
+  queryClient.clear();
 
   function Providers({ children }: PropsWithChildren) {
     return (
@@ -31,5 +27,5 @@ export function renderWithProviders(
     );
   }
 
-  return { queryClient, ...render(element, { wrapper: Providers }) };
+  return render(element, { wrapper: Providers });
 }

@@ -4,6 +4,7 @@ import { setTokens } from '../api/credentials';
 import { queryClient } from '../api/queryClient';
 import type { Account, BedChange, Board } from '../api/types';
 import { mergeFetchedBoard } from '../domain/mergeBoard';
+import type { PendingWrite } from '../domain/pendingWrite';
 import { setServices } from '../services/registry';
 import type { Services } from '../services/types';
 import { updateIsEarlierDay, useBoardStore } from '../stores/boardStore';
@@ -14,16 +15,9 @@ import { usePushStore } from '../stores/pushStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { useUndoStore } from '../stores/undoStore';
 import { useWriteQueueStore } from '../stores/writeQueueStore';
-import { buildAccount } from './builders';
+import { buildAccount, buildAssignment, buildBeds, buildBoard } from './builders';
 import { createTestServices } from './services';
 import { stubApi } from './stubApi';
-
-// The garbage collection timers of unused queries would keep Jest from exiting.
-const { queries, mutations } = queryClient.getDefaultOptions();
-queryClient.setDefaultOptions({
-  queries: { ...queries, gcTime: Infinity },
-  mutations: { ...mutations, gcTime: Infinity },
-});
 
 function resetStore<State>(store: StoreApi<State>): void {
   store.setState(store.getInitialState());
@@ -64,7 +58,23 @@ export function seedStores({ account = buildAccount(), board, services }: StoreS
   updateIsEarlierDay();
 }
 
+/** Signs the default housekeeper in, holding Dorm 1 with the pending beds A1 and A2. */
+export function seedHousekeeper(board: Partial<Board> = {}, services?: Partial<Services>): void {
+  seedStores({
+    account: buildAccount({ role: 'housekeeper' }),
+    board: buildBoard({
+      beds: buildBeds({ A1: {}, A2: {} }),
+      assignments: [buildAssignment()],
+      ...board,
+    }),
+    services,
+  });
+}
+
+export function getQueuedWrites(): PendingWrite[] {
+  return useWriteQueueStore.getState().writes;
+}
+
 export function getQueuedBedChanges(): BedChange[] {
-  const { writes } = useWriteQueueStore.getState();
-  return writes.flatMap((write) => (write.kind === 'beds' ? write.changes : []));
+  return getQueuedWrites().flatMap((write) => (write.kind === 'beds' ? write.changes : []));
 }

@@ -3,10 +3,10 @@ import { CameraView } from 'expo-camera';
 import { Linking } from 'react-native';
 
 import type { PhotoSource } from '../../services/types';
-import { seedHousekeeper } from '../../testing/housekeeper';
 import { pressControl } from '../../testing/interactions';
 import { renderWithProviders } from '../../testing/renderWithProviders';
 import { createTestServices } from '../../testing/services';
+import { seedHousekeeper } from '../../testing/stores';
 import { InterruptedReportSheet } from './InterruptedReportSheet';
 import { PhotoField } from './PhotoField';
 
@@ -24,10 +24,7 @@ function renderField(photoSource: Partial<PhotoSource> = {}, photoUri: string | 
   );
 }
 
-afterEach(() => {
-  onChange.mockClear();
-  jest.restoreAllMocks();
-});
+afterEach(() => jest.restoreAllMocks());
 
 it('attaches nothing when the picker is cancelled', async () => {
   renderField({ pickPhoto: async () => null });

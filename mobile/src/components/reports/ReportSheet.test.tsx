@@ -3,10 +3,10 @@ import { act, screen } from '@testing-library/react-native';
 import type { Report } from '../../domain/report';
 import { useBoardStore } from '../../stores/boardStore';
 import { buildBoard } from '../../testing/builders';
-import { getQueuedWrites, seedHousekeeper } from '../../testing/housekeeper';
 import { fillFields, pressControl } from '../../testing/interactions';
 import { renderWithProviders } from '../../testing/renderWithProviders';
 import { createTestServices } from '../../testing/services';
+import { getQueuedWrites, seedHousekeeper } from '../../testing/stores';
 import { ReportSheet } from './ReportSheet';
 
 const onClose = jest.fn();
@@ -14,10 +14,7 @@ const onClose = jest.fn();
 const renderSheet = (report: Report) =>
   renderWithProviders(<ReportSheet report={report} onClose={onClose} />);
 
-beforeEach(() => {
-  onClose.mockClear();
-  seedHousekeeper();
-});
+beforeEach(() => seedHousekeeper());
 
 describe('a note', () => {
   const NOTE: Report = { kind: 'note', roomId: 'room-1' };

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { StyleSheet, View } from 'react-native';
 
 import { explainRejection, getWriteText, listBeds } from '../../domain/describeWrite';
@@ -7,7 +6,8 @@ import { useUploadProgress } from '../../hooks/useWrites';
 import { useTranslation } from '../../locales';
 import { removeWrite, retryUpload, sendWithoutPhoto } from '../../stores/writeQueueStore';
 import { spacing } from '../../theme';
-import { AppText, Button, ButtonRow, Notice, ProgressBar, showToast, Tag } from '../ui';
+import { copyText } from '../copyText';
+import { AppText, Button, ButtonRow, Notice, ProgressBar, Tag } from '../ui';
 import { DiscardButton } from './DiscardButton';
 
 type Props = { write: PendingWrite };
@@ -73,16 +73,17 @@ function RejectedStatus({ write }: Props) {
     return `${subject}. ${reason}`;
   });
 
-  async function copyText() {
-    await setStringAsync(text);
-    showToast(t('sync.copied'), 'success');
-  }
-
   return (
     <View style={styles.status}>
       <Notice tone="danger" icon="alert-circle" message={messages.join('\n')} />
       <ButtonRow>
-        {text !== '' && <Button variant="soft" label={t('sync.copyText')} onPress={copyText} />}
+        {text !== '' && (
+          <Button
+            variant="soft"
+            label={t('sync.copyText')}
+            onPress={() => copyText(t, text, t('sync.copied'))}
+          />
+        )}
         <Button variant="soft" label={t('sync.dismiss')} onPress={() => removeWrite(write.id)} />
       </ButtonRow>
     </View>

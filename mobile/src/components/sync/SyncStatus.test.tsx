@@ -5,11 +5,12 @@ import type { PendingWrite } from '../../domain/pendingWrite';
 import { useConnectionStore } from '../../stores/connectionStore';
 import { useWriteQueueStore } from '../../stores/writeQueueStore';
 import { buildBedsWrite, buildWrite } from '../../testing/builders';
+import { tapButton } from '../../testing/interactions';
 import { renderWithProviders } from '../../testing/renderWithProviders';
-import { seedStores } from '../../testing/stores';
+import { getQueuedWrites, seedStores } from '../../testing/stores';
 import { SyncStatus } from './SyncStatus';
 
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('../ui/showToast');
 
 const cleanings = ['bed-1', 'bed-2'].map((bedId) => ({ bedId, cleanStatus: 'clean' as const }));
@@ -26,18 +27,10 @@ const draft = buildWrite(
   { status: 'draft', photo: { id: 'photo-1', url: null, failureCount: 4 } },
 );
 
-function pressButton(name: string | RegExp): void {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 function openSheet(...writes: PendingWrite[]): void {
   useWriteQueueStore.setState({ writes });
   renderWithProviders(<SyncStatus />);
-  pressButton(`${writes.length} not saved`);
-}
-
-function getWrites(): PendingWrite[] {
-  return useWriteQueueStore.getState().writes;
+  tapButton(`${writes.length} not saved`);
 }
 
 beforeEach(() => seedStores());
@@ -77,20 +70,20 @@ describe('the "Not saved" sheet', () => {
   it('shows and copies the text of a refused note', async () => {
     openSheet(rejectedNote);
     expect(screen.getByText('The tap drips')).toBeVisible();
-    pressButton('Copy text');
+    tapButton('Copy text');
     await waitFor(() => expect(setStringAsync).toHaveBeenCalledWith('The tap drips'));
   });
 
   it('closes when its last entry is dismissed', () => {
     openSheet(rejectedNote);
-    pressButton('Dismiss');
+    tapButton('Dismiss');
     expect(screen.queryByText('Not saved')).toBeNull();
   });
 
   it('keeps a draft when all is dismissed', () => {
     openSheet(rejectedNote, rejectedCleaning, { ...draft, id: 'draft' });
-    pressButton('Dismiss all');
-    expect(getWrites()).toMatchObject([{ status: 'draft' }]);
+    tapButton('Dismiss all');
+    expect(getQueuedWrites()).toMatchObject([{ status: 'draft' }]);
   });
 
   it.each([
@@ -98,16 +91,16 @@ describe('the "Not saved" sheet', () => {
     ['Send without photo', null],
   ])('queues a draft again on "%s"', (label, photo) => {
     openSheet(draft);
-    pressButton(label);
-    expect(getWrites()).toMatchObject([{ status: 'queued', photo }]);
+    tapButton(label);
+    expect(getQueuedWrites()).toMatchObject([{ status: 'queued', photo }]);
   });
 
   it('discards a blocking write only after a confirmation', async () => {
     openSheet(buildBedsWrite(cleanings, { serverErrorCount: 5 }));
-    pressButton('Discard');
-    expect(getWrites()).toHaveLength(1);
+    tapButton('Discard');
+    expect(getQueuedWrites()).toHaveLength(1);
     const confirmation = within(screen.getByLabelText('Discard this?'));
     fireEvent.press(confirmation.getByRole('button', { name: 'Discard' }));
-    await waitFor(() => expect(getWrites()).toEqual([]));
+    await waitFor(() => expect(getQueuedWrites()).toEqual([]));
   });
 });

@@ -1,13 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Board } from '../../api/types';
-import { buildAssignment, buildBoard, buildPerson } from '../../testing/builders';
-import { buildBeds } from '../../testing/housekeeper';
+import { buildAssignment, buildBeds, buildBoard, buildPerson } from '../../testing/builders';
 import { fillFields, pressControl } from '../../testing/interactions';
 import { renderToday } from '../../testing/managerScreens';
 import { stubApi } from '../../testing/stubApi';
-
-jest.useFakeTimers();
 
 const MARIA = buildPerson();
 const TOM = buildPerson({ id: 'tom', displayName: 'Tom' });

@@ -22,6 +22,13 @@ test('Copy puts only the code on the clipboard', async () => {
   expect(setStringAsync).toHaveBeenCalledWith('K7M2QX');
 });
 
+test('a failed copy is reported', async () => {
+  jest.mocked(setStringAsync).mockRejectedValueOnce(new Error('The clipboard is locked.'));
+  renderHostel();
+  await pressControl('Copy');
+  expect(await screen.findByText(/^Couldn't copy/)).toBeOnTheScreen();
+});
+
 test('Share sends the code with the name of the hostel', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValueOnce({ action: Share.sharedAction });
   renderHostel();

@@ -1,11 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { queryClient } from '../../api/queryClient';
+import { queryKeys } from '../../api/queryKeys';
 import { navigationRef } from '../../navigation/navigationRef';
+import { signOut } from '../../stores/sessionStore';
 import { buildAccount, buildBoard } from '../../testing/builders';
-import { pressControl } from '../../testing/interactions';
-import { buildInboxEntry, buildInboxPage } from '../../testing/messageBuilders';
+import { advanceTimeInAct, pressControl } from '../../testing/interactions';
 import { renderWithProviders } from '../../testing/renderWithProviders';
+import { buildInboxEntry, buildInboxPage } from '../../testing/reportBuilders';
 import { seedStores } from '../../testing/stores';
 import { stubApi, type StubRequest } from '../../testing/stubApi';
 import { InboxScreen } from './InboxScreen';
@@ -47,9 +50,7 @@ it('loads again from Retry after a failure', async () => {
 });
 
 it('groups the entries by day', async () => {
-  const getDate = (age: number) =>
-    new Date(Date.now() - age * 86_400_000).toISOString().slice(0, 10);
-  const entries = [getDate(0), getDate(0), getDate(1), '2026-03-02'].map((boardDate, index) =>
+  const entries = ['2027-01-10', '2027-01-10', '2027-01-09', '2026-03-02'].map((boardDate, index) =>
     buildInboxEntry({ id: `entry-${index}`, boardDate }),
   );
   renderInbox({ 'GET /notifications': buildInboxPage(entries) });
@@ -117,5 +118,17 @@ describe('"Mark all read"', () => {
 
     expect(await screen.findByText(/^Can't reach the server/)).toBeOnTheScreen();
     expect(await screen.findByText('2 unread')).toBeOnTheScreen();
+  });
+
+  it('restores nothing for the next user when a sign-out interrupts it', async () => {
+    renderInbox({
+      'GET /notifications': PAGE,
+      'POST /notifications/read': () => new Promise((resolve) => setTimeout(resolve, 5000, null)),
+    });
+    await pressControl('Mark all read');
+    screen.unmount();
+    await signOut();
+    await advanceTimeInAct(5000);
+    expect(queryClient.getQueryData(queryKeys.inbox)).toBeUndefined();
   });
 });

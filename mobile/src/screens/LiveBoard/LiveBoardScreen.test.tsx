@@ -16,7 +16,7 @@ import {
   buildBoard,
   buildLargeBoard,
 } from '../../testing/builders';
-import { pressControl } from '../../testing/interactions';
+import { advanceTimeInAct, pressControl } from '../../testing/interactions';
 import { renderWithProviders } from '../../testing/renderWithProviders';
 import { seedStores } from '../../testing/stores';
 import { errorReply, stubApi } from '../../testing/stubApi';
@@ -40,11 +40,9 @@ async function renderLiveBoard({ plan = 'pro', board = buildBoard(), ...options 
     'GET /live-board': options.reply ?? { ticketCounts: {}, extraMinutes: {} },
   });
   renderWithProviders(options.isFullScreen ? <FullScreenLiveBoardScreen /> : <LiveBoardScreen />);
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await advanceTimeInAct(100);
   return requests;
 }
-
-beforeEach(() => jest.useFakeTimers());
 
 describe('on the free plan', () => {
   test('the upgrade explanation replaces the grid and its totals', async () => {

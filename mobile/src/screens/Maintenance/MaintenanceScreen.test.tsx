@@ -1,10 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Ticket, TicketStatus } from '../../api/tickets';
+import { useDeviceStore } from '../../stores/deviceStore';
 import { buildAccount } from '../../testing/builders';
 import { fillFields, pressControl } from '../../testing/interactions';
-import { buildNote } from '../../testing/messageBuilders';
 import { renderWithProviders } from '../../testing/renderWithProviders';
+import { buildNote } from '../../testing/reportBuilders';
 import { seedStores } from '../../testing/stores';
 import { errorReply, stubApi, type StubRequest } from '../../testing/stubApi';
 import { MaintenanceScreen } from './MaintenanceScreen';
@@ -49,11 +50,17 @@ test('the free plan shows the upgrade explanation and requests nothing', () => {
 });
 
 test('a ticket shows its room, bed, photo, author and age', async () => {
-  const occurredAt = new Date(Date.now() - 2 * 3_600_000).toISOString();
+  const occurredAt = '2027-01-10T10:00:00Z';
   await renderTicket({ note: buildNote({ bedLabel: 'A2', photoUrl: '/media/1', occurredAt }) });
   expect(screen.getByText('Dorm 1, bed A2')).toBeOnTheScreen();
   expect(screen.getByText('Maria, 2 hours ago')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Photo, Dorm 1, bed A2' })).toBeOnTheScreen();
+});
+
+test("a ticket's age follows the server's clock, not the phone's", async () => {
+  useDeviceStore.setState({ clockOffsetMs: 3 * 3_600_000 });
+  await renderTicket({ note: buildNote({ occurredAt: '2027-01-10T10:00:00Z' }) });
+  expect(screen.getByText(/5 hours ago$/)).toBeOnTheScreen();
 });
 
 test('the ticket of an erased author says that its text is gone', async () => {

@@ -6,6 +6,7 @@ import { AppText, Button, Card, IconButton, Notice, showToast } from '../../comp
 import { describeNote } from '../../domain/describeNote';
 import { useUpdateTicket } from '../../hooks/useTickets';
 import { translateError, useTranslation } from '../../locales';
+import { getServerTime } from '../../stores/clock';
 import { spacing } from '../../theme';
 import { describeLocation } from './describeLocation';
 import { TICKET_ACTIONS } from './ticketStatus';
@@ -38,7 +39,7 @@ export function TicketCard({ ticket, onEdit }: Props) {
           </AppText>
           <AppText>{describeNote(t, note)}</AppText>
           <AppText variant="secondary" color="textSecondary">
-            {note.author.displayName}, {formatAge(note.occurredAt)}
+            {note.author.displayName}, {formatAge(note.occurredAt, getServerTime())}
           </AppText>
         </View>
         {note.photoUrl && (

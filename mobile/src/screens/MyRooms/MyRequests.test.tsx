@@ -4,9 +4,9 @@ import type { RoomRequest } from '../../api/requests';
 import { addRoomRequest } from '../../stores/writeActions';
 import { useWriteQueueStore } from '../../stores/writeQueueStore';
 import { buildRoom } from '../../testing/builders';
-import { getQueuedWrites, seedHousekeeper } from '../../testing/housekeeper';
-import { buildRoomRequest } from '../../testing/messageBuilders';
 import { renderWithProviders } from '../../testing/renderWithProviders';
+import { buildRoomRequest } from '../../testing/reportBuilders';
+import { getQueuedWrites, seedHousekeeper } from '../../testing/stores';
 import { stubApi } from '../../testing/stubApi';
 import { MyRequests } from './MyRequests';
 

@@ -5,13 +5,14 @@ import { refreshBoard } from '../../stores/boardStore';
 import {
   buildAccount,
   buildAssignment,
+  buildBeds,
   buildBoard,
   buildFloor,
   buildRoom,
 } from '../../testing/builders';
-import { buildBeds, seedHousekeeper } from '../../testing/housekeeper';
+import { advanceTimeInAct, tapButton } from '../../testing/interactions';
 import { renderWithProviders } from '../../testing/renderWithProviders';
-import { seedStores } from '../../testing/stores';
+import { seedHousekeeper, seedStores } from '../../testing/stores';
 import { stubApi } from '../../testing/stubApi';
 import { MyRoomsScreen } from './MyRoomsScreen';
 
@@ -20,16 +21,13 @@ const EARLIER_DAY = { date: '2020-01-05', endsAt: '2020-01-06T00:00:00Z' };
 
 async function renderScreen() {
   renderWithProviders(<MyRoomsScreen />);
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await advanceTimeInAct(100);
 }
 
 async function renderRooms(board?: Partial<Board>) {
   seedHousekeeper(board);
   await renderScreen();
 }
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 describe('the list', () => {
   it('sorts by floor, then by room name in natural order', async () => {
@@ -109,7 +107,7 @@ describe('the states', () => {
     await renderScreen();
     stubApi({ 'GET /board': buildBoard() });
 
-    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+    tapButton('Retry');
 
     expect(await screen.findByText('Dorm 1')).toBeOnTheScreen();
   });

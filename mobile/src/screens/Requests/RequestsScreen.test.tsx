@@ -12,8 +12,8 @@ import {
   buildRoom,
 } from '../../testing/builders';
 import { pressControl } from '../../testing/interactions';
-import { buildRoomRequest } from '../../testing/messageBuilders';
 import { renderWithProviders } from '../../testing/renderWithProviders';
+import { buildRoomRequest } from '../../testing/reportBuilders';
 import { seedStores } from '../../testing/stores';
 import { errorReply, stubApi } from '../../testing/stubApi';
 import { RequestsScreen } from './RequestsScreen';

@@ -1,14 +1,25 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { RoomDetail } from '../../api/roomDetail';
 import type { RootStackParamList } from '../../navigation/types';
 import { addExtraTime, addNote } from '../../stores/writeActions';
-import { buildAssignment, buildBoard, buildLargeBoard, buildRoom } from '../../testing/builders';
-import { buildBeds, getQueuedWrites, seedHousekeeper } from '../../testing/housekeeper';
-import { buildExtraTime, buildNote } from '../../testing/messageBuilders';
+import {
+  buildAssignment,
+  buildBeds,
+  buildBoard,
+  buildLargeBoard,
+  buildRoom,
+} from '../../testing/builders';
+import { tapButton } from '../../testing/interactions';
 import { renderWithProviders } from '../../testing/renderWithProviders';
-import { getQueuedBedChanges, seedStores } from '../../testing/stores';
+import { buildExtraTime, buildNote } from '../../testing/reportBuilders';
+import {
+  getQueuedBedChanges,
+  getQueuedWrites,
+  seedHousekeeper,
+  seedStores,
+} from '../../testing/stores';
 import { errorReply, stubApi } from '../../testing/stubApi';
 import { RoomDetailScreen } from './RoomDetailScreen';
 
@@ -48,11 +59,6 @@ async function renderLoadedRoom() {
   renderRoom(buildDetail());
   await screen.findByText('No notes yet');
 }
-
-const tapButton = (name: string | RegExp) => fireEvent.press(screen.getByRole('button', { name }));
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 describe('for a manager', () => {
   beforeEach(() => seedStores({ board: buildBoard() }));

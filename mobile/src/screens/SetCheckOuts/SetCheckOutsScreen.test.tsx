@@ -2,13 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { Bed } from '../../api/types';
 import { receiveBeds } from '../../stores/boardStore';
-import { buildBoard } from '../../testing/builders';
-import { buildBeds, getQueuedWrites } from '../../testing/housekeeper';
+import { buildBeds, buildBoard } from '../../testing/builders';
 import { pressControl } from '../../testing/interactions';
 import { renderToday } from '../../testing/managerScreens';
-import { getQueuedBedChanges } from '../../testing/stores';
-
-jest.useFakeTimers();
+import { getQueuedBedChanges, getQueuedWrites } from '../../testing/stores';
 
 const WRITTEN_AT = '2020-01-10T07:00:00Z';
 const STAY_OVER = { state: 'stayOver' } as const;
@@ -39,7 +36,9 @@ test.each([
 
   await save();
 
-  expect(getQueuedBedChanges()).toEqual([{ bedId: 'bed-A1', ...expectedValue, seenWrittenAt: null }]);
+  expect(getQueuedBedChanges()).toEqual([
+    { bedId: 'bed-A1', ...expectedValue, seenWrittenAt: null },
+  ]);
 });
 
 test('an untouched bed becomes a stay-over', async () => {
@@ -47,7 +46,9 @@ test('an untouched bed becomes a stay-over', async () => {
 
   await save();
 
-  expect(getQueuedBedChanges()).toEqual([{ bedId: 'bed-A1', state: 'stayOver', seenWrittenAt: null }]);
+  expect(getQueuedBedChanges()).toEqual([
+    { bedId: 'bed-A1', state: 'stayOver', seenWrittenAt: null },
+  ]);
 });
 
 test('an untouched bed that was written to today is not changed', async () => {

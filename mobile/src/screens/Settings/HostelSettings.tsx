@@ -1,9 +1,9 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 
 import { updateHostel } from '../../api/account';
+import { copyText } from '../../components/copyText';
 import { NameSheet } from '../../components/NameSheet';
-import { Group, Icon, ListRow, showToast } from '../../components/ui';
+import { Group, Icon, ListRow } from '../../components/ui';
 import { useAccount } from '../../hooks/useAccount';
 import { LANGUAGE_NAMES, useTranslation } from '../../locales';
 import { setHostel } from '../../stores/sessionStore';
@@ -19,11 +19,6 @@ export function HostelSettings() {
   const closeSheet = () => setOpenSheet(null);
   const isManager = user.role === 'manager';
 
-  async function copyCode() {
-    await setStringAsync(hostel.code);
-    showToast(t('settings.hostel.codeCopied'), 'success');
-  }
-
   return (
     <>
       <Group title={t('settings.hostel.title')}>
@@ -38,7 +33,7 @@ export function HostelSettings() {
           title={t('settings.hostel.code')}
           value={hostel.code}
           trailing={<Icon name="copy-outline" size={18} color="textSecondary" />}
-          onPress={copyCode}
+          onPress={() => copyText(t, hostel.code, t('settings.hostel.codeCopied'))}
         />
         {isManager && (
           <ListRow

@@ -1,14 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
+import { queryClient } from '../../api/queryClient';
 import type { Board, Schemas } from '../../api/types';
-import { buildAssignment, buildBoard, buildPerson, buildRoom } from '../../testing/builders';
-import { buildBeds } from '../../testing/housekeeper';
+import {
+  buildAssignment,
+  buildBeds,
+  buildBoard,
+  buildPerson,
+  buildRoom,
+} from '../../testing/builders';
 import { pressControl } from '../../testing/interactions';
 import { renderToday } from '../../testing/managerScreens';
 import { errorReply, stubApi, type StubRequest } from '../../testing/stubApi';
-
-jest.useFakeTimers();
 
 const BOARD = buildBoard({
   people: [buildPerson({ id: 'maria' }), buildPerson({ id: 'tom', displayName: 'Tom' })],
@@ -145,4 +149,12 @@ test('a failed save says why and keeps the moves', async () => {
 
   expect(await screen.findByText(/^Can't reach the server/)).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: /^Maria, 3 beds/ })).toBeOnTheScreen();
+});
+
+test('the poll does not replace the proposal', async () => {
+  await openSplit();
+  await screen.findByRole('button', { name: 'Assign 3 beds', disabled: false });
+  const requests = stubApi(ROUTES);
+  await act(() => queryClient.invalidateQueries());
+  expect(requests.map(({ route }) => route)).not.toContain('POST /splits/proposal');
 });

@@ -2,14 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { Bed } from '../../api/types';
 import { refreshBoard } from '../../stores/boardStore';
-import { buildAssignment, buildBoard, buildRoom } from '../../testing/builders';
-import { buildBeds } from '../../testing/housekeeper';
+import { buildAssignment, buildBeds, buildBoard, buildRoom } from '../../testing/builders';
 import { fillFields, pressControl } from '../../testing/interactions';
 import { renderToday } from '../../testing/managerScreens';
 import { getQueuedBedChanges } from '../../testing/stores';
 import { stubApi } from '../../testing/stubApi';
-
-jest.useFakeTimers();
 
 const CLEAN = { cleanStatus: 'clean' } as const;
 const MIXED_BEDS = buildBeds({

@@ -2,14 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Bed } from '../../api/types';
 import { refreshBoard } from '../../stores/boardStore';
-import { buildBoard } from '../../testing/builders';
-import { buildBeds } from '../../testing/housekeeper';
+import { buildBeds, buildBoard } from '../../testing/builders';
 import { pressControl } from '../../testing/interactions';
 import { renderToday } from '../../testing/managerScreens';
 import { getQueuedBedChanges } from '../../testing/stores';
 import { stubApi } from '../../testing/stubApi';
-
-jest.useFakeTimers();
 
 const CLEANED = {
   cleanStatus: 'clean',

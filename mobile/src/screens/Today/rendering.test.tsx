@@ -1,15 +1,11 @@
-import { act } from '@testing-library/react-native';
-
 import { RoomCard } from '../../components/RoomCard';
 import { buildLargeBoard } from '../../testing/builders';
-import { pressControl } from '../../testing/interactions';
+import { advanceTimeInAct, pressControl } from '../../testing/interactions';
 import { renderToday } from '../../testing/managerScreens';
 
 jest.mock('../../components/RoomCard', () => ({
   RoomCard: jest.fn(jest.requireActual('../../components/RoomCard').RoomCard),
 }));
-
-jest.useFakeTimers();
 
 /** Returns the name of the room of each card render that `action` causes. */
 async function recordCardRenders(action: () => Promise<void>): Promise<string[]> {
@@ -21,7 +17,7 @@ async function recordCardRenders(action: () => Promise<void>): Promise<string[]>
 /** FlashList mounts its rows over several frames. */
 async function renderSettledBoard(): Promise<void> {
   renderToday(buildLargeBoard(1020));
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await advanceTimeInAct(1000);
 }
 
 test('a tap under a filter renders one card', async () => {

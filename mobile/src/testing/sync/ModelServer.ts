@@ -6,7 +6,7 @@ import { errorReply, Reply, stubTransport, type StubRequest } from '../stubApi';
 import { FakeSocket, type SocketOptions } from './FakeSocket';
 import { MANAGER_ID, ModelHostel, TOM_ID, type StampedWrite } from './ModelHostel';
 
-export const ONE_WAY_LATENCY_MS = 20;
+const ONE_WAY_LATENCY_MS = 20;
 const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
 const MAX_CLOCK_SKEW_MS = 60_000;
 
@@ -57,7 +57,7 @@ export class ModelServer {
     return this.sockets.filter((socket) => socket.connected);
   }
 
-  /** Each fault spoils one of the next requests to `route`. */
+  /** Each fault fails one of the next requests to `route`. */
   addFaults(route: string, ...faults: Fault[]): void {
     this.faultsByRoute.set(route, [...(this.faultsByRoute.get(route) ?? []), ...faults]);
   }

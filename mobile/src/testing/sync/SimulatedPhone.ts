@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState, type AppStateStatus } from 'react-native';
 import { io, type Socket } from 'socket.io-client';
 
+import type { CleanStatus } from '../../api/types';
 import type { BedView } from '../../domain/boardView';
 import type { PendingWrite } from '../../domain/pendingWrite';
 import { getBoardView } from '../../stores/boardViewStore';
@@ -15,7 +16,7 @@ import { resetStores } from '../stores';
 import type { SocketOptions } from './FakeSocket';
 import { ModelServer } from './ModelServer';
 
-export const START_TIME = Date.parse('2027-01-10T09:00:00Z');
+const START_TIME = Date.parse('2027-01-10T09:00:00Z');
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -88,7 +89,6 @@ export class SimulatedPhone {
   async uninstall(): Promise<void> {
     await this.kill();
     jest.clearAllTimers();
-    jest.useRealTimers();
   }
 
   async signIn(username: string | null): Promise<void> {
@@ -128,6 +128,10 @@ export class SimulatedPhone {
 
   getBed(bedId: string): BedView | undefined {
     return this.getBeds().find((bed) => bed.id === bedId);
+  }
+
+  getCleanStatuses(): CleanStatus[] {
+    return this.getBeds().map((bed) => bed.cleanStatus);
   }
 
   getWrites(): PendingWrite[] {
