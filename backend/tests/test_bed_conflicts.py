@@ -58,6 +58,14 @@ def test_ended_stay_over_supersedes_an_older_cleaning(manager, housekeeper, bed_
     assert housekeeper.write_bed(bed_id, cleanStatus="clean", **build_stamp(10)) == "superseded"
 
 
+def test_late_end_of_a_stay_over_keeps_the_time_of_a_newer_write(manager, housekeeper, bed_id):
+    manager.write_bed(bed_id, state="stayOver", **build_stamp(5))
+    manager.write_bed(bed_id, cleanStatus="pending", **build_stamp(20))
+    manager.write_bed(bed_id, state="toClean", **build_stamp(10))
+
+    assert housekeeper.write_bed(bed_id, cleanStatus="clean", **build_stamp(15)) == "superseded"
+
+
 def test_older_already_clean_does_not_override_a_newer_state(manager, bed_id):
     manager.write_bed(bed_id, state="lateCheckout", **build_stamp(20))
 
@@ -180,4 +188,10 @@ def test_yesterdays_state_change_is_refused(manager, bed_id, clock):
     clock.shift(timedelta(days=1))
 
     body = {"state": "stayOver", **build_stamp(10)}
+    assert manager.get_error("PATCH", f"/beds/{bed_id}", body) == (409, "stale_date")
+
+
+def test_write_for_a_future_date_is_refused(manager, bed_id):
+    body = {"cleanStatus": "clean", "boardDate": "2027-03-11"}
+
     assert manager.get_error("PATCH", f"/beds/{bed_id}", body) == (409, "stale_date")

@@ -85,3 +85,13 @@ def test_query_count_is_the_same_for_40_and_1020_beds(app, hostel, other_hostel)
     large_count = count_board_queries(app, other_hostel, room_count=51, beds_per_room=20)
 
     assert large_count == small_count
+
+
+def test_room_activity_omits_the_reports_of_a_colleague(hostel, housekeeper, colleague, room):
+    hostel.assign(housekeeper, room, room.bed_ids[:1])
+    hostel.assign(colleague, room, room.bed_ids[1:])
+
+    colleague.post("/notes", {"roomId": room.id, "bedId": room.bed_ids[1], "text": "Torn sheet"})
+    colleague.post("/extra-time", {"roomId": room.id, "minutes": 10})
+
+    assert housekeeper.get("/board")["roomActivity"] == []

@@ -59,6 +59,14 @@ def test_private_room_keeps_its_last_bed(hostel, manager):
     assert manager.get_error("DELETE", f"/beds/{bed_id}") == (409, "last_bed")
 
 
+def test_empty_dorm_gets_a_bed_when_it_becomes_private(hostel, manager):
+    room = hostel.create_room(bed_labels=[])
+
+    manager.patch(f"/rooms/{room.id}", {"type": "private"})
+
+    assert len(manager.get_bed_ids()) == 1
+
+
 def test_room_moves_to_another_floor(manager, room):
     floor_id = manager.post("/floors", {"name": "First floor"})["id"]
 

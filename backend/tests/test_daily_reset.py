@@ -102,6 +102,22 @@ def test_stay_overs_and_uncleaned_beds_are_flagged_the_next_day(manager, room, c
     assert [bed["wasDirtyYesterday"] for bed in beds] == [True, True, False, False]
 
 
+def test_clean_bed_is_flagged_after_a_skipped_day(manager, room, clock):
+    manager.clean_beds(room.bed_ids)
+
+    clock.shift(2 * ONE_DAY)
+
+    assert manager.get_bed(room.bed_ids[0])["wasDirtyYesterday"] is True
+
+
+def test_reset_forgets_the_writes_of_the_previous_day(manager, room, clock):
+    manager.write_bed(room.bed_ids[0], isUnused=True)
+
+    clock.shift(ONE_DAY)
+
+    assert manager.get_bed(room.bed_ids[0])["writtenAt"] is None
+
+
 def test_reset_keeps_the_event_log(app, hostel, manager, room, clock):
     manager.clean_beds(room.bed_ids)
 

@@ -75,6 +75,14 @@ def test_last_pending_bed_becoming_a_stay_over_finishes_the_room(
     assert count_entries(manager) == 1
 
 
+def test_deleting_the_last_pending_bed_finishes_the_room(manager, housekeeper, assigned_room):
+    housekeeper.clean_beds(assigned_room.bed_ids[1:])
+
+    manager.delete(f"/beds/{assigned_room.bed_ids[0]}")
+
+    assert count_entries(manager) == 1
+
+
 def test_room_with_nothing_to_clean_has_no_entry(manager, room):
     for bed_id in room.bed_ids:
         manager.write_bed(bed_id, state="stayOver")

@@ -57,6 +57,13 @@ def test_active_users_are_limited(manager, monkeypatch):
     assert manager.get_error("POST", "/users", build_housekeeper()) == (422, "limit_exceeded")
 
 
+def test_reactivation_counts_towards_the_limit(manager, housekeeper, monkeypatch):
+    set_active(manager, housekeeper, False)
+    monkeypatch.setattr(limits, "ACTIVE_USERS_PER_HOSTEL", 1)
+
+    assert set_active(manager, housekeeper, True) == (422, "limit_exceeded")
+
+
 def test_deactivation_ends_the_session_at_once(manager, housekeeper):
     set_active(manager, housekeeper, False)
 
