@@ -14,7 +14,11 @@ from topsheet import limits
 # PostgreSQL cannot store NUL, and UTF-8 cannot encode a lone surrogate.
 UNSTORABLE_CHARACTERS = re.compile(r"[\x00\ud800-\udfff]")
 
-get_time_zone_names = cache(available_timezones)
+
+@cache
+def get_time_zone_names() -> set[str]:
+    # These two are files of the time zone database that no phone knows as a zone.
+    return available_timezones() - {"Factory", "localtime"}
 
 
 def remove_invisible_characters(text: str) -> str:
