@@ -114,6 +114,12 @@ def test_file_that_is_not_a_complete_image_is_refused(manager, content):
     assert get_error(request_upload(manager, content)) == (422, "invalid_image")
 
 
+def test_refused_file_prints_no_traceback(manager, capfd):
+    request_upload(manager, b"Rota for March")
+
+    assert capfd.readouterr().err == ""
+
+
 @pytest.mark.parametrize("side", [7072, 100_000])
 def test_image_over_50_megapixels_is_refused_from_its_header(manager, side):
     response = request_upload(manager, encode_png_header(side, side))

@@ -5,7 +5,9 @@ from threading import BoundedSemaphore
 from typing import ParamSpec, TypeVar
 
 from gevent import get_hub
+from gevent.util import wrap_errors
 
+from topsheet.errors import ApiError
 from topsheet.extensions import db
 
 Parameters = ParamSpec("Parameters")
@@ -20,7 +22,11 @@ def run_in_thread(
 ) -> ResultT:
     """Run a CPU-bound `function` off the event loop. It has no application context."""
     with _thread_slots:
-        return get_hub().threadpool.apply(function, args, kwargs)
+        # The pool prints the traceback of whatever is raised in it, so a refusal is returned.
+        result = get_hub().threadpool.apply(wrap_errors((ApiError,), function), args, kwargs)
+    if isinstance(result, ApiError):
+        raise result
+    return result
 
 
 def release_connection() -> None:
