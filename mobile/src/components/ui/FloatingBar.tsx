@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyles, floatingShadow, sizes, spacing } from '../../theme';
+import { BottomFade } from './BottomFade';
 
 type Props = PropsWithChildren<{
   /** The distance from the bottom edge, usually `useFloatingBarOffset()`. */
@@ -13,9 +14,12 @@ type Props = PropsWithChildren<{
 export function FloatingBar({ bottom, style, children }: Props) {
   const styles = useStyles();
   return (
-    <View style={[styles.anchor, { bottom }]}>
-      <View style={[styles.bar, style]}>{children}</View>
-    </View>
+    <>
+      <BottomFade height={bottom + sizes.tabBar} />
+      <View style={[styles.anchor, { bottom }]}>
+        <View style={[styles.bar, style]}>{children}</View>
+      </View>
+    </>
   );
 }
 
