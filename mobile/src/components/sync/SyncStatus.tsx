@@ -8,6 +8,7 @@ import {
   needsAttention,
   type PendingWrite,
 } from '../../domain/pendingWrite';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePendingWrites } from '../../hooks/useWrites';
 import { useTranslation } from '../../locales';
 import { useConnectionStore } from '../../stores/connectionStore';
@@ -44,11 +45,12 @@ function ConnectionPill() {
   const isOnline = useConnectionStore((state) => state.isOnline);
   const isDelayed = useWriteQueueStore((state) => state.isDelayed);
   const count = countWaitingChanges(usePendingWrites().filter(isQueued));
+  useAnnouncement(isOnline ? null : t('sync.pill.offline'));
 
   if (isOnline && !isDelayed) return null;
   const offlineKey = count > 0 ? 'sync.pill.offlineWithCount' : 'sync.pill.offline';
   return (
-    <View role="status" aria-live="polite" style={[styles.pill, styles.connectionPill]}>
+    <View role="status" style={[styles.pill, styles.connectionPill]}>
       <PillContent
         icon={isOnline ? 'cloud-upload' : 'cloud-offline'}
         label={t(isOnline ? 'sync.pill.sending' : offlineKey, { count })}
