@@ -1,8 +1,9 @@
 from datetime import date, datetime
+from typing import TYPE_CHECKING
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy import ForeignKey, Index, func, select
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from topsheet.models.base import HostelRecord
 
@@ -38,10 +39,9 @@ class Assignment(HostelRecord):
     def held_bed_ids(self) -> list[UUID]:
         return [row.bed_id for row in self.assigned_beds if row.released_at is None]
 
-    @property
-    def listed_bed_ids(self) -> list[UUID]:
-        """The held beds in the API's notation, where an empty list means the whole room."""
-        return [] if self.is_whole_room else self.held_bed_ids
+    if TYPE_CHECKING:
+        # Mapped at the end of this module, after `AssignedBed`.
+        listed_bed_ids: Mapped[list[UUID]]
 
 
 class AssignedBed(HostelRecord):
@@ -66,3 +66,19 @@ class AssignedBed(HostelRecord):
     released_at: Mapped[datetime | None]
 
     assignment: Mapped[Assignment] = relationship(back_populates="assigned_beds")
+
+
+# The held beds in the API's notation, where an empty list means the whole room.
+Assignment.listed_bed_ids = column_property(
+    func.array(
+        select(AssignedBed.bed_id)
+        .where(
+            AssignedBed.assignment_id == Assignment.id,
+            AssignedBed.released_at.is_(None),
+            ~Assignment.is_whole_room,
+        )
+        .correlate_except(AssignedBed)
+        .scalar_subquery()
+    ),
+    deferred=True,
+)

@@ -4,6 +4,8 @@ from topsheet.routes.blueprint import Arguments, Blueprint
 from topsheet.schemas.assignment import AssignmentCreateSchema, AssignmentSchema
 from topsheet.services import assignments
 from topsheet.services.assignments import RoomSelection
+from topsheet.services.open_assignments import load_visible_assignments
+from topsheet.services.visibility import load_visibility
 
 blueprint = Blueprint("assignments", __name__, url_prefix="/assignments")
 
@@ -20,6 +22,8 @@ def assign_beds(body: Arguments) -> list[Assignment]:
         if body["housekeeper_id"] is None:
             assignments.unassign_beds(write, manager, selections)
             return []
-        return assignments.assign_beds(
+        saved = assignments.assign_beds(
             write, manager, body["housekeeper_id"], selections, body.get("instructions")
         )
+        is_saved = Assignment.id.in_([assignment.id for assignment in saved])
+        return load_visible_assignments(write.hostel, load_visibility(manager), is_saved)

@@ -7,6 +7,17 @@ from uuid import UUID
 
 from topsheet.models import Bed, BedState, CleanStatus
 
+# The columns that `apply_change` may alter.
+WRITTEN_COLUMNS = (
+    "state",
+    "state_written_at",
+    "clean_status",
+    "clean_status_written_at",
+    "cleaned_at",
+    "cleaned_by_id",
+    "is_unused",
+)
+
 
 class Unchecked(Enum):
     """The default of `seen_written_at`, for which `None` is a value: not written today."""

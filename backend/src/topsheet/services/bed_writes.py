@@ -5,13 +5,14 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import bindparam, insert, select
+from sqlalchemy import bindparam, select
 
 from topsheet.errors import ApiError, ErrorCode
 from topsheet.extensions import db
 from topsheet.models import Bed, BedEvent, CleanStatus, User, WriteOutcome
-from topsheet.services.assignments import release_beds_of_inactive_users
-from topsheet.services.bed_rules import BedChange, apply_change, is_superseded
+from topsheet.services.bed_release import release_beds_of_inactive_users
+from topsheet.services.bed_rules import WRITTEN_COLUMNS, BedChange, apply_change, is_superseded
+from topsheet.services.bulk_rows import insert_rows, update_records
 from topsheet.services.holdings import load_holdings, load_holdings_at
 from topsheet.services.hostel_write import HostelWrite
 from topsheet.services.loaders import load_records
@@ -22,8 +23,6 @@ from topsheet.services.write_stamp import WriteStamp
 _LOGGED_OUTCOMES_QUERY = select(BedEvent.bed_id, BedEvent.outcome).where(
     BedEvent.author_id == bindparam("author_id"), BedEvent.idempotency_key == bindparam("key")
 )
-# With nulls rendered, changes of different kinds go into one batch.
-_INSERT_EVENTS = insert(BedEvent).execution_options(render_nulls=True)
 
 
 @dataclass(frozen=True)
@@ -108,7 +107,8 @@ def _apply_changes(
             write.record_bed_change(bed)
         outcomes.append(BedOutcome(bed.id, outcome))
 
-    _log_changes(author, stamp, changes, outcomes)
+    update_records(write.changed_beds, (*WRITTEN_COLUMNS, "revision"))
+    _log_changes(write, author, stamp, changes, outcomes)
     if write.changed_beds:
         update_room_cleaned_entries(write, author, {bed.room_id for bed in write.changed_beds})
     return outcomes
@@ -147,11 +147,14 @@ def _load_writable_bed_ids(
 
 
 def _log_changes(
-    author: User, stamp: WriteStamp, changes: Sequence[BedChange], outcomes: Sequence[BedOutcome]
+    write: HostelWrite,
+    author: User,
+    stamp: WriteStamp,
+    changes: Sequence[BedChange],
+    outcomes: Sequence[BedOutcome],
 ) -> None:
     rows = [
         {
-            "hostel_id": author.hostel_id,
             "bed_id": change.bed_id,
             "author_id": author.id,
             "idempotency_key": stamp.idempotency_key,
@@ -164,4 +167,4 @@ def _log_changes(
         }
         for change, result in zip(changes, outcomes, strict=True)
     ]
-    db.session.execute(_INSERT_EVENTS, rows)
+    insert_rows(write, BedEvent, rows)

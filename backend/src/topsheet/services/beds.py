@@ -8,7 +8,8 @@ from topsheet.errors import ApiError, ErrorCode, check_limit
 from topsheet.extensions import db
 from topsheet.models import Bed, Hostel, Room, RoomType, User
 from topsheet.schemas.event import EventName
-from topsheet.services.assignments import extend_whole_room_assignment, release_archived_beds
+from topsheet.services.assignments import extend_whole_room_assignment
+from topsheet.services.bed_release import release_archived_beds
 from topsheet.services.hostel_write import EVERYONE, HostelWrite
 from topsheet.services.loaders import count_rows, load_record, select_records
 from topsheet.services.room_completion import update_room_cleaned_entries

@@ -8,9 +8,9 @@ from uuid import UUID
 
 from topsheet.extensions import db
 from topsheet.models import Assignment, Bed, ExtraTime, Floor, Hostel, Note, Room, User
-from topsheet.services.assignments import load_visible_assignments
 from topsheet.services.floors import list_floors
 from topsheet.services.loaders import select_records
+from topsheet.services.open_assignments import load_visible_assignments
 from topsheet.services.visibility import Visibility, load_visibility
 
 

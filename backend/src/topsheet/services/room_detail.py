@@ -10,8 +10,8 @@ from sqlalchemy.orm import joinedload
 from topsheet.errors import ApiError, ErrorCode
 from topsheet.extensions import db
 from topsheet.models import Assignment, Bed, ExtraTime, Note, Room, User
-from topsheet.services.assignments import load_visible_assignments
 from topsheet.services.loaders import load_record, load_records, select_records
+from topsheet.services.open_assignments import load_visible_assignments
 from topsheet.services.visibility import load_visibility
 
 # A manager who opens an inbox entry of an earlier day finds its note in the room.

@@ -11,12 +11,12 @@ from topsheet.extensions import db
 from topsheet.models import Assignment, Bed, Floor, Hostel, Room, User
 from topsheet.services.assignments import (
     BedGrant,
-    assign_free_beds,
     check_housekeepers,
-    load_open_assignments,
+    grant_beds,
 )
 from topsheet.services.hostel_write import HostelWrite
 from topsheet.services.loaders import load_records, select_records
+from topsheet.services.open_assignments import load_open_assignments
 from topsheet.services.split_planner import RoomWork, Workload, plan_split
 
 
@@ -84,7 +84,7 @@ def save_split(write: HostelWrite, manager: User, split: Split) -> SplitResult:
         for room, beds in beds_by_room.items()
         for grant in _build_grants(room, beds, holder_ids, current_holder_ids.keys())
     ]
-    assign_free_beds(write, manager, grants, assignments)
+    grant_beds(write, manager, grants, assignments)
 
     skipped_bed_ids = [
         bed_id

@@ -13,7 +13,7 @@ from topsheet.errors import ApiError, ErrorCode, check_limit
 from topsheet.extensions import db
 from topsheet.models import Credential, Hostel, Role, User
 from topsheet.schemas.event import EventName
-from topsheet.services.assignments import release_unfinished_beds
+from topsheet.services.bed_release import release_unfinished_beds
 from topsheet.services.hostel_write import MANAGERS, HostelWrite
 from topsheet.services.loaders import count_rows, load_record, select_records
 from topsheet.services.sessions import end_user_sessions
