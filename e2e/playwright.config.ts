@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { getLaunchOptions } from './support/chromium';
+import { getTimeZone } from './support/timeZone';
 
 export default defineConfig({
   testDir: 'tests',
@@ -8,6 +9,8 @@ export default defineConfig({
   globalSetup: './support/globalSetup',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
+  // The default on two cores is one worker, which mostly waits for the browser and the server.
+  workers: 2,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 15_000 },
@@ -19,6 +22,6 @@ export default defineConfig({
     hasTouch: true,
     isMobile: true,
     locale: 'en-GB',
-    timezoneId: 'Europe/Rome',
+    timezoneId: getTimeZone(),
   },
 });

@@ -3,12 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { type ApiClient, createApiClient, getData, type Schemas } from './api';
 import { runPythonModule } from './backend';
 import { getRunState } from './runState';
+import { getTimeZone } from './timeZone';
 
 export const PASSWORD = 'fresh-linen-42';
-export const TEMPORARY_PASSWORD = 'first-shift-17';
+const TEMPORARY_PASSWORD = 'first-shift-17';
 
 export type Language = Schemas['SignUp']['language'];
-export type BedValue = Pick<Schemas['BedChange'], 'state' | 'cleanStatus' | 'isUnused'>;
+type BedValue = Pick<Schemas['BedChange'], 'state' | 'cleanStatus' | 'isUnused'>;
 
 export interface Manager {
   id: string;
@@ -38,6 +39,12 @@ export function createEmail(): string {
   return `manager.${randomUUID().slice(0, 8)}@example.com`;
 }
 
+async function replaceTemporaryPassword(api: ApiClient): Promise<void> {
+  await api.POST('/auth/password', {
+    body: { currentPassword: TEMPORARY_PASSWORD, newPassword: PASSWORD },
+  });
+}
+
 /** A hostel that a test arranges through the real API, as its manager. */
 export class Hostel {
   private constructor(
@@ -47,7 +54,7 @@ export class Hostel {
 
   static async signUp(language: Language = 'en', hostelName = 'Casa Aurora'): Promise<Hostel> {
     const account = { email: createEmail(), password: PASSWORD, displayName: 'Giulia Conti' };
-    const body = { ...account, hostelName, language, timeZone: 'Europe/Rome' };
+    const body = { ...account, hostelName, language, timeZone: getTimeZone() };
     const session = await getData(createApiClient().POST('/auth/manager/signup', { body }));
     const api = createApiClient(session.accessToken);
     return new Hostel(session.hostel.code, { ...account, id: session.user.id, api });
@@ -87,9 +94,7 @@ export class Hostel {
   /** Adds a housekeeper who has already chosen a password. */
   async addHousekeeper(displayName = 'Maria Kovač', username = 'maria.k'): Promise<Housekeeper> {
     const housekeeper = await this.addNewHousekeeper(displayName, username);
-    await housekeeper.api.POST('/auth/password', {
-      body: { currentPassword: TEMPORARY_PASSWORD, newPassword: PASSWORD },
-    });
+    await replaceTemporaryPassword(housekeeper.api);
     return { ...housekeeper, password: PASSWORD };
   }
 
@@ -102,9 +107,7 @@ export class Hostel {
     const body = { email, password: TEMPORARY_PASSWORD };
     const session = await getData(createApiClient().POST('/auth/manager/login', { body }));
     const api = createApiClient(session.accessToken);
-    await api.POST('/auth/password', {
-      body: { currentPassword: TEMPORARY_PASSWORD, newPassword: PASSWORD },
-    });
+    await replaceTemporaryPassword(api);
     return { id: session.user.id, displayName, email, password: PASSWORD, api };
   }
 

@@ -45,6 +45,10 @@ export class Phone {
     return this.getByRole('button', name);
   }
 
+  getRoomCard(roomName: string): Locator {
+    return this.page.getByTestId(`room-${roomName}`);
+  }
+
   /** Ignores the screens that the navigator keeps mounted behind the current one. */
   getText(text: string | RegExp): Locator {
     return this.page
@@ -63,6 +67,15 @@ export class Phone {
 
   async longPress(target: Locator): Promise<void> {
     await target.click({ delay: LONG_PRESS_DURATION_MS });
+  }
+
+  /** Scrolls a virtualized list by `stepPixels` at a time, until `target` is mounted. */
+  async scrollUntilMounted(target: Locator, stepPixels: number): Promise<void> {
+    await this.page.mouse.move(100, 400);
+    await expect(async () => {
+      if ((await target.count()) === 0) await this.page.mouse.wheel(0, stepPixels);
+      await expect(target).toBeAttached({ timeout: 200 });
+    }).toPass({ intervals: [0] });
   }
 
   async fillField(label: string, value: string): Promise<void> {

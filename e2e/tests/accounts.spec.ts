@@ -4,7 +4,7 @@ import { waitForResetCode } from '../support/mail';
 
 const MINUTE_MS = 60_000;
 
-test('1: sign-up leads to an empty building, a 6-character code and the free plan', async ({
+test('acceptance check 1: sign-up leads to an empty building, a 6-character code and the free plan', async ({
   phone,
 }) => {
   await phone.tapButton('I manage a hostel');
@@ -23,7 +23,7 @@ test('1: sign-up leads to an empty building, a 6-character code and the free pla
   await expect(phone.getText('Free')).toBeVisible();
 });
 
-test('11: after five wrong passwords the correct one is refused for 15 minutes', async ({
+test('acceptance check 11: after five wrong passwords the correct one is refused for 15 minutes', async ({
   phone,
   hostel,
 }) => {

@@ -71,9 +71,9 @@ test('the last of 192 rooms is reached by scrolling', async ({ phone, sample }) 
   }
   await expect(phone.getText(/^3 floors, 192 rooms/)).toBeVisible();
 
-  await phone.getButton(/^Dorm 1,/).hover();
-  await expect(async () => {
-    await phone.page.mouse.wheel(0, 5000);
-    await expect(phone.getButton(/^Room 192,/)).toBeInViewport({ timeout: 500 });
-  }).toPass();
+  const lastRow = phone.getButton(/^Room 192,/);
+  await phone.scrollUntilMounted(lastRow, 5000);
+  await lastRow.scrollIntoViewIfNeeded();
+
+  await expect(lastRow).toBeInViewport();
 });

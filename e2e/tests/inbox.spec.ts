@@ -68,10 +68,11 @@ test('scrolling reaches the oldest entry of a long inbox', async ({ phone, sampl
   }
   await phone.signIn(sample.manager);
   await phone.openTab('Inbox');
-  await phone.getText('Maria Kovač: Request 35').hover();
+  await expect(phone.getText('Maria Kovač: Request 35')).toBeVisible();
 
-  await expect(async () => {
-    await phone.page.mouse.wheel(0, 1000);
-    await expect(phone.getText('Dorm 2 is clean')).toBeInViewport({ timeout: 500 });
-  }).toPass();
+  const lastRow = phone.getText('Dorm 2 is clean');
+  await phone.scrollUntilMounted(lastRow, 1000);
+  await lastRow.scrollIntoViewIfNeeded();
+
+  await expect(lastRow).toBeInViewport();
 });

@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 
-test('check 12: My rooms is in Italian when the language is Italian', async ({
+test('acceptance check 12: My rooms is in Italian when the language is Italian', async ({
   sample,
   openPhone,
 }) => {
@@ -12,7 +12,7 @@ test('check 12: My rooms is in Italian when the language is Italian', async ({
   await phone.getByRole('radio', 'Italiano').tap();
   await phone.tapButton('Indietro');
 
-  const dorm = phone.page.getByTestId('room-Dorm 1');
+  const dorm = phone.getRoomCard('Dorm 1');
   await expect(phone.getText('Le mie camere')).toBeVisible();
   await expect(
     phone.getText(/^(lune|marte|mercole|giove|vener)dì |^(sabato|domenica) /),
@@ -31,7 +31,7 @@ test('check 12: My rooms is in Italian when the language is Italian', async ({
 test('a second tap undoes a cleaning on both phones', async ({ sample, openPhone }) => {
   const manager = await openPhone(sample.manager);
   const maria = await openPhone(sample.maria);
-  const bed = maria.page.getByTestId('room-Dorm 1').getByRole('button', { name: /^C1,/ });
+  const bed = maria.getRoomCard('Dorm 1').getByRole('button', { name: /^C1,/ });
   await bed.tap();
   await expect(manager.getButton(/^Dorm 1, 3 of 6 clean/)).toBeVisible();
 
@@ -44,7 +44,7 @@ test('a second tap undoes a cleaning on both phones', async ({ sample, openPhone
 test('the undo bar takes "Room done" back on both phones', async ({ sample, openPhone }) => {
   const manager = await openPhone(sample.manager);
   const maria = await openPhone(sample.maria);
-  await maria.page.getByTestId('room-Dorm 1').getByRole('button', { name: 'Room done' }).tap();
+  await maria.getRoomCard('Dorm 1').getByRole('button', { name: 'Room done' }).tap();
   await expect(manager.getButton(/^Dorm 1, 6 of 6 clean/)).toBeVisible();
 
   await maria.tapButton('Undo');
@@ -55,8 +55,8 @@ test('the undo bar takes "Room done" back on both phones', async ({ sample, open
 
 test('finishing a room moves nothing on the screen', async ({ sample, openPhone }) => {
   const maria = await openPhone(sample.maria);
-  const button = maria.page.getByTestId('room-Dorm 1').getByRole('button', { name: 'Room done' });
-  const nextRoom = maria.page.getByTestId('room-Room 3');
+  const button = maria.getRoomCard('Dorm 1').getByRole('button', { name: 'Room done' });
+  const nextRoom = maria.getRoomCard('Room 3');
   await button.scrollIntoViewIfNeeded();
   const expectedBox = await nextRoom.boundingBox();
 

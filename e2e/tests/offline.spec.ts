@@ -36,7 +36,7 @@ async function getCleanerIds(hostel: Hostel): Promise<(string | null)[]> {
   return (await hostel.getBoard()).beds.map((bed) => bed.cleanedById);
 }
 
-test('7: beds cleaned offline show pending sync, and reach the manager on reconnect', async ({
+test('acceptance check 7: beds cleaned offline show pending sync, and reach the manager on reconnect', async ({
   hostel,
   openPhone,
   shift: { mariaPhone },

@@ -40,7 +40,7 @@ test('acceptance check 9: approving with Room 5 puts it in the list of the house
 
   await expect(managerPhone.getButton(/^Maria Kovač, Approved: Room 5/)).toBeVisible();
   await expect(managerPhone.page.getByRole('dialog')).toBeHidden();
-  await expect(mariaPhone.page.getByTestId('room-Room 5')).toBeVisible();
+  await expect(mariaPhone.getRoomCard('Room 5')).toBeVisible();
 });
 
 test('the housekeeper reads the reason for a rejection', async ({ openPhone, sample }) => {

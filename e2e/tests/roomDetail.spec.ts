@@ -64,7 +64,7 @@ test('an offline note is pending until the phone reconnects', async ({ manager, 
   await expect(maria.getText('Pending sync')).toBeHidden();
 });
 
-test('the library stands in for a denied camera', async ({ manager, maria }) => {
+test('a photo is chosen from the library when the camera is denied', async ({ manager, maria }) => {
   await denyPhotoAccess(maria, 'camera');
   await maria.tapButton('Add a note');
   await maria.getByRole('radio', 'Belongings left').tap();

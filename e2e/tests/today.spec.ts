@@ -2,7 +2,7 @@ import { expect, test } from '../support/fixtures';
 
 const BED_LABELS = ['A1', 'A2', 'B1', 'B2'];
 
-test('check 2: three beds to clean and one stay-over show the room at 0/3', async ({
+test('acceptance check 2: three beds to clean and one stay-over show the room at 0/3', async ({
   hostel,
   openPhone,
 }) => {
@@ -17,13 +17,13 @@ test('check 2: three beds to clean and one stay-over show the room at 0/3', asyn
   await manager.longPress(manager.getButton(/^B2,/));
   await manager.getByRole('radio', 'Stay-over').tap();
 
-  await expect(manager.page.getByTestId('room-Dorm 1').getByText('0/3')).toBeVisible();
+  await expect(manager.getRoomCard('Dorm 1').getByText('0/3')).toBeVisible();
   await expect
     .poll(async () => (await hostel.getBoard()).beds.map((bed) => bed.state))
     .toEqual(['toClean', 'toClean', 'toClean', 'stayOver']);
 });
 
-test("check 4: an assigned room and its instruction reach the housekeeper's list within 3 s", async ({
+test("acceptance check 4: an assigned room and its instruction reach the housekeeper's list within 3 s", async ({
   hostel,
   openPhone,
 }) => {
@@ -36,14 +36,17 @@ test("check 4: an assigned room and its instruction reach the housekeeper's list
   await manager.getByRole('checkbox', /^Dorm 1,/).tap();
   await manager.tapButton('Assign 4 beds');
   await manager.fillField('Instructions (optional)', 'Change curtains');
-  await manager.tapButton('Assign to Maria');
+  await Promise.all([
+    manager.page.waitForResponse('**/assignments'),
+    manager.tapButton('Assign to Maria'),
+  ]);
 
-  await expect(housekeeper.page.getByTestId('room-Dorm 1')).toContainText('Change curtains', {
+  await expect(housekeeper.getRoomCard('Dorm 1')).toContainText('Change curtains', {
     timeout: 3000,
   });
 });
 
-test('check 6: a housekeeper who holds one bed sees only that bed and its room', async ({
+test('acceptance check 6: a housekeeper who holds one bed sees only that bed and its room', async ({
   hostel,
   openPhone,
 }) => {
@@ -53,7 +56,7 @@ test('check 6: a housekeeper who holds one bed sees only that bed and its room',
   const maria = await hostel.addHousekeeper('Maria');
   const manager = await openPhone(hostel.manager);
   await manager.tapButton('Assign');
-  await manager.page.getByTestId('room-Dorm 2').getByRole('checkbox', { name: /^A1,/ }).tap();
+  await manager.getRoomCard('Dorm 2').getByRole('checkbox', { name: /^A1,/ }).tap();
   await manager.tapButton('Assign 1 bed');
   await manager.tapButton('Assign to Maria');
   await expect(manager.getText('1 bed assigned to Maria')).toBeVisible();
@@ -70,7 +73,7 @@ test("a tap on one manager's phone appears on another's", async ({ sample, openP
   const secondPhone = await openPhone(sample.manager);
   await expect(secondPhone.getButton('D1, to clean, not cleaned').first()).toBeVisible();
 
-  await firstPhone.page.getByTestId('room-Dorm 1').getByRole('button', { name: /^D1,/ }).tap();
+  await firstPhone.getRoomCard('Dorm 1').getByRole('button', { name: /^D1,/ }).tap();
 
   await expect(secondPhone.getButton('D1, late check-out, not cleaned')).toBeVisible();
 });
@@ -83,9 +86,7 @@ test('the bed menu leads to a reassignment that both housekeepers see', async ({
   const amina = await openPhone(sample.amina);
   const manager = await openPhone(sample.manager);
 
-  await manager.longPress(
-    manager.page.getByTestId('room-Dorm 1').getByRole('button', { name: /^D1,/ }),
-  );
+  await manager.longPress(manager.getRoomCard('Dorm 1').getByRole('button', { name: /^D1,/ }));
   await manager.tapButton('Assign, Assigned to Maria Kovač');
   await manager.getByRole('radio', /^Amina Diallo/).tap();
   await manager.tapButton('Assign to Amina Diallo');
