@@ -37,9 +37,13 @@ function createProject(platform, testMatch) {
 module.exports = {
   projects: [
     createProject('ios', ['<rootDir>/src/**/*.test.{ts,tsx}']),
-    // Only components and native services differ between the platforms.
-    createProject('android', ['<rootDir>/src/**/*.test.tsx', '<rootDir>/src/services/*.test.ts']),
+    // Screens and pure logic have no platform branch; these directories and the app shell do.
+    createProject('android', [
+      '<rootDir>/src/*.test.tsx',
+      '<rootDir>/src/{components,forms,hooks,navigation,services}/**/*.test.{ts,tsx}',
+    ]),
   ],
+  maxWorkers: '100%',
   // The first test of a file also compiles the modules that React Native loads lazily.
   testTimeout: 120_000,
 };

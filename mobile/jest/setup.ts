@@ -4,6 +4,9 @@ import { setUpTests } from 'react-native-reanimated';
 setUpTests();
 failOnConsole();
 
+// React captures a stack trace for every element, which is slow at Jest's depth of 100 frames.
+Error.stackTraceLimit = 15;
+
 // Every test starts at the same instant on fake timers, so none depends on the machine's speed.
 beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-10T12:00:00Z') }));
 
