@@ -2,20 +2,14 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import type { ComponentProps } from 'react';
 
+import { buildBed } from '../testing/builders';
 import { renderWithProviders } from '../testing/renderWithProviders';
 import { BedTile } from './BedTile';
 
-function renderTile(props: Partial<ComponentProps<typeof BedTile>>) {
-  renderWithProviders(
-    <BedTile
-      id="bed-1"
-      label="A1"
-      state="toClean"
-      cleanStatus="pending"
-      onPress={jest.fn()}
-      {...props}
-    />,
-  );
+type Props = ComponentProps<typeof BedTile>;
+
+function renderTile(bed: Partial<Props['bed']> = {}, props: Partial<Props> = {}) {
+  renderWithProviders(<BedTile bed={{ ...buildBed(), ...bed }} onPress={jest.fn()} {...props} />);
 }
 
 test.each([
@@ -34,26 +28,26 @@ test('a stay-over is never captioned as clean', () => {
 });
 
 test('the pending sync mark takes precedence over a custom caption', () => {
-  renderTile({ caption: 'Wait for guest', isPendingSync: true });
+  renderTile({ isPendingSync: true }, { caption: 'Wait for guest' });
   expect(screen.getByText('Pending sync')).toBeOnTheScreen();
 });
 
 test('a tap reports the bed id', async () => {
   const onPress = jest.fn();
-  renderTile({ onPress });
+  renderTile({}, { onPress });
   await userEvent.press(screen.getByRole('button'));
   expect(onPress).toHaveBeenCalledWith('bed-1');
 });
 
 test('a tap gives haptic feedback', async () => {
-  renderTile({});
+  renderTile();
   await userEvent.press(screen.getByRole('button'));
   expect(impactAsync).toHaveBeenCalledTimes(1);
 });
 
 test('the long press is also an accessibility action', () => {
   const onLongPress = jest.fn();
-  renderTile({ onLongPress });
+  renderTile({}, { onLongPress });
   fireEvent(screen.getByRole('button'), 'accessibilityAction', {
     nativeEvent: { actionName: 'longpress' },
   });
@@ -61,6 +55,6 @@ test('the long press is also an accessibility action', () => {
 });
 
 test('a selected bed is a checked checkbox', () => {
-  renderTile({ isSelected: true });
+  renderTile({}, { isSelected: true });
   expect(screen.getByRole('checkbox')).toBeChecked();
 });

@@ -10,8 +10,10 @@ import { getBedAccessibilityLabel, getBedAppearance, type BedStatus } from './be
 import { BED_HEAD_LENGTH, BedLinen } from './BedLinen';
 import { AppText, Icon, PressableScale } from './ui';
 
-type Props = BedStatus & {
-  id: string;
+type Props = {
+  bed: Omit<BedStatus, 'caption'> & { id: string };
+  /** Replaces the name of the state. */
+  caption?: string;
   /** Set to true or false in selection mode, where the tile is a checkbox. */
   isSelected?: boolean;
   /** A bed lying sideways, for the row of a one-bed room. */
@@ -20,30 +22,28 @@ type Props = BedStatus & {
   /** Without `onPress`, the tile is a picture. */
   onPress?: (id: string) => void;
   onLongPress?: (id: string) => void;
-  testID?: string;
 };
 
 export const BedTile = memo(function BedTile({
-  id,
+  bed,
+  caption: customCaption,
   isSelected,
   isCompact = false,
   accessibilityHint,
   onPress,
   onLongPress,
-  testID,
-  ...bed
 }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const { shape, tone, icon, caption } = getBedAppearance(t, bed);
+  const status = { ...bed, caption: customCaption };
+  const { shape, tone, icon, caption } = getBedAppearance(t, status);
   const color = tones[tone].foreground;
   const iconElement = icon && <Icon name={icon} size={14} color={color} />;
 
   const tileProps = {
-    'aria-label': getBedAccessibilityLabel(t, bed),
+    'aria-label': getBedAccessibilityLabel(t, status),
     style: isCompact ? [styles.compactTile, isLargeText && styles.wideTile] : styles.tile,
-    testID,
   };
   const content = (
     <>
@@ -91,16 +91,16 @@ export const BedTile = memo(function BedTile({
       accessibilityActions={
         onLongPress && [{ name: 'longpress', label: t('common.bed.moreOptions') }]
       }
-      onAccessibilityAction={() => onLongPress?.(id)}
+      onAccessibilityAction={() => onLongPress?.(bed.id)}
       onPress={() => {
         void impactAsync(ImpactFeedbackStyle.Light);
-        onPress(id);
+        onPress(bed.id);
       }}
       onLongPress={
         onLongPress &&
         (() => {
           void impactAsync(ImpactFeedbackStyle.Medium);
-          onLongPress(id);
+          onLongPress(bed.id);
         })
       }
     >

@@ -12,7 +12,7 @@ import {
   useZodForm,
 } from '../forms';
 import { useTranslation } from '../locales';
-import { changePassword } from '../stores/sessionStore';
+import { changePassword } from '../stores/sessionActions';
 import { FormError, FormTextField } from './ui';
 
 const schema = z.object({ currentPassword: currentPasswordField, newPassword: newPasswordField });

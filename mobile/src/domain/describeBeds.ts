@@ -19,6 +19,11 @@ export function summarizeBeds(t: Translate, beds: readonly Bed[], maxLabelCount:
   return beds.map((bed) => bed.label).join(', ');
 }
 
+/** "Dorm 1", or "Dorm 1, bed A2" */
+export function describeLocation(t: Translate, room: string, bedLabel?: string | null): string {
+  return bedLabel ? t('reports.note.roomAndBed', { room, bed: bedLabel }) : room;
+}
+
 function describeGroup(t: Translate, group: BedGroup): string {
   const { room, beds } = group;
   if (isWholeRoom(group)) return room.name;
@@ -44,7 +49,7 @@ export function describeBeds(t: Translate, groups: readonly BedGroup[]): string 
 export function describeFloors(t: Translate, groups: readonly BedGroup[]): string {
   const names = [...new Set(groups.map(({ room }) => room.floor.name))];
   return names.length > MAX_NAMED_FLOORS
-    ? t('assign.load.floorCount', { count: names.length })
+    ? t('building.floorCount', { count: names.length })
     : formatList(t, names);
 }
 

@@ -1,5 +1,6 @@
 import type { InboxEntry } from '../api/inbox';
 import type { Translate } from '../locales';
+import { describeLocation } from './describeBeds';
 import { describeNote } from './describeNote';
 
 export interface InboxEntryText {
@@ -24,7 +25,7 @@ export function describeInboxEntry(t: Translate, entry: InboxEntry): InboxEntryT
     case 'noteAdded':
       return {
         title: t(note?.maintenance ? 'inbox.entry.maintenance' : 'inbox.entry.note', {
-          location: note?.bedLabel ? t('inbox.entry.bed', { room, bed: note.bedLabel }) : room,
+          location: describeLocation(t, room, note?.bedLabel),
         }),
         body: quoteActor(note && describeNote(t, note)),
       };

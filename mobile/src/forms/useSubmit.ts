@@ -36,7 +36,10 @@ export function useSubmit<Input extends FieldValues, Output>(
   return async () => {
     if (isSavingRef.current) return;
     isSavingRef.current = true;
-    await form.handleSubmit(saveValues)();
-    isSavingRef.current = false;
+    try {
+      await form.handleSubmit(saveValues)();
+    } finally {
+      isSavingRef.current = false;
+    }
   };
 }

@@ -4,7 +4,7 @@ import { getServices } from '../services/registry';
 import { buildAccount, buildBedsWrite } from '../testing/builders';
 import { seedStores } from '../testing/stores';
 import { rememberLogin, useDeviceStore } from './deviceStore';
-import { endSession } from './sessionStore';
+import { endSession } from './sessionActions';
 import { getUserKey, writeValue } from './storage';
 import { addNote } from './writeActions';
 import { loadWrites, saveWrite } from './writeStorage';

@@ -1,4 +1,4 @@
-import { signOut } from '../stores/sessionStore';
+import { signOut } from '../stores/sessionActions';
 import { addExtraTime, addNote, addRoomRequest, writeBeds } from '../stores/writeActions';
 import {
   removeWrite,

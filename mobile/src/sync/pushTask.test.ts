@@ -4,7 +4,7 @@ import { defineTask } from 'expo-task-manager';
 
 import type { InboxEntry } from '../api/inbox';
 import { updatePushState } from '../stores/pushStore';
-import { startSession } from '../stores/sessionStore';
+import { startSession } from '../stores/sessionActions';
 import { waitForStorage } from '../stores/storage';
 import { buildSession } from '../testing/builders';
 import { createTestPushGateway } from '../testing/pushGateway';

@@ -7,7 +7,8 @@ import { setServices } from '../services/registry';
 import type { Services } from '../services/types';
 import { getServerTime } from '../stores/clock';
 import { restorePushState, usePushStore } from '../stores/pushStore';
-import { restoreSession, useSessionStore } from '../stores/sessionStore';
+import { restoreSession } from '../stores/sessionActions';
+import { useSessionStore } from '../stores/sessionStore';
 import { deliverEntry } from './push';
 
 /** The server waits as long, so that a room is not announced while it can still be undone. */

@@ -1,7 +1,8 @@
 import { isBlocked } from '../domain/pendingWrite';
 import { useConnectionStore } from '../stores/connectionStore';
 import { useDeviceStore } from '../stores/deviceStore';
-import { changePassword, useSessionStore } from '../stores/sessionStore';
+import { changePassword } from '../stores/sessionActions';
+import { useSessionStore } from '../stores/sessionStore';
 import { writeBeds } from '../stores/writeActions';
 import { removeWrite } from '../stores/writeQueueStore';
 import { loadWrites } from '../stores/writeStorage';

@@ -2,7 +2,8 @@ import { QueryObserver } from '@tanstack/react-query';
 
 import { queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
-import { signOut, useSessionStore } from '../stores/sessionStore';
+import { signOut } from '../stores/sessionActions';
+import { useSessionStore } from '../stores/sessionStore';
 import { Reply } from '../testing/stubApi';
 import { TOM_ID } from '../testing/sync/ModelHostel';
 import { advanceTime, HOUR_MS, SECOND_MS, SimulatedPhone } from '../testing/sync/SimulatedPhone';

@@ -3,7 +3,8 @@ import { setServices } from '../services/registry';
 import type { Services } from '../services/types';
 import { recordServerTime } from '../stores/clock';
 import { useConnectionStore } from '../stores/connectionStore';
-import { endSession, restoreSession, setAccount, useSessionStore } from '../stores/sessionStore';
+import { endSession, restoreSession } from '../stores/sessionActions';
+import { setAccount, useSessionStore } from '../stores/sessionStore';
 import { startUserSync } from './userSync';
 
 function listenToApi(): void {

@@ -62,11 +62,7 @@ export const BoardRoomCard = memo(function BoardRoomCard({
   const renderBed = (bed: BedView) => (
     <BedTile
       key={bed.id}
-      id={bed.id}
-      label={bed.label}
-      state={bed.state}
-      cleanStatus={bed.cleanStatus}
-      isPendingSync={bed.isPendingSync}
+      bed={bed}
       caption={
         (namesAssignees && isShared && bed.assignee?.displayName) || getNightsCaption(t, bed)
       }

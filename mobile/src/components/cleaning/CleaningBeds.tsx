@@ -29,11 +29,7 @@ export function CleaningBeds({ room, isCompact = false, isReadOnly, onReport }: 
   const renderBed = (bed: BedView) => (
     <BedTile
       key={bed.id}
-      id={bed.id}
-      label={bed.label}
-      state={bed.state}
-      cleanStatus={bed.cleanStatus}
-      isPendingSync={bed.isPendingSync}
+      bed={bed}
       isCompact={isCompact}
       caption={bed.state === 'lateCheckout' && isToDo(bed) ? t('myRooms.waitForGuest') : undefined}
       accessibilityHint={isToDo(bed) ? t('myRooms.bedHint') : undefined}

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { limits } from '../../api/limits';
 import type { RoomView } from '../../domain/boardView';
+import { describeLocation } from '../../domain/describeBeds';
 import { NOTE_PRESETS, type NotePreset } from '../../domain/describeNote';
 import type { NoteValues } from '../../domain/report';
 import { textField, useSubmit, useZodForm } from '../../forms';
@@ -72,7 +73,7 @@ export function NoteSheet({ room, initialValues, onClose }: Props) {
   return (
     <Sheet
       title={t('reports.note.title')}
-      subtitle={bed ? t('reports.note.roomAndBed', { room: room.name, bed: bed.label }) : room.name}
+      subtitle={describeLocation(t, room.name, bed?.label)}
       isDirty={values.text.trim() !== '' || values.photoUri !== null}
       onClose={onClose}
       footer={

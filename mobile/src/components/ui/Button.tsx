@@ -20,7 +20,6 @@ type Props = {
   /** Replaces `label` for screen readers, when several buttons share the same text. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 };
 
 const CONTENT_COLORS: Record<Variant, ColorName> = {
@@ -41,7 +40,6 @@ export function Button({
   disabled = false,
   accessibilityLabel = label,
   style,
-  testID,
 }: Props) {
   const colors = useColors();
   const backgroundColor = {
@@ -60,7 +58,6 @@ export function Button({
       disabled={disabled || isLoading}
       onPress={() => onPress()}
       style={[styles.button, styles[size], { backgroundColor }, disabled && styles.disabled, style]}
-      testID={testID}
     >
       <View style={[styles.content, isLoading && styles.hidden]}>
         {icon && <Icon name={icon} size={20} color={color} />}

@@ -17,7 +17,6 @@ type Props = {
   color?: ColorName;
   badgeCount?: number;
   disabled?: boolean;
-  testID?: string;
 };
 
 export function IconButton({
@@ -29,7 +28,6 @@ export function IconButton({
   color = variant === 'filled' ? 'onPrimary' : 'text',
   badgeCount = 0,
   disabled = false,
-  testID,
 }: Props) {
   const colors = useColors();
   const backgroundColor = {
@@ -45,7 +43,6 @@ export function IconButton({
       hitSlop={size === 'regular' ? TOUCH_SLOP : 0}
       onPress={() => onPress()}
       style={[styles.button, styles[size], { backgroundColor }, disabled && styles.disabled]}
-      testID={testID}
     >
       <Icon name={icon} color={color} />
       <View style={styles.badge}>

@@ -8,7 +8,7 @@ import { Icon, type IconName } from './Icon';
 
 export type ListRowProps = Pick<
   PressableProps,
-  'role' | 'aria-label' | 'aria-checked' | 'aria-expanded' | 'testID'
+  'role' | 'aria-label' | 'aria-checked' | 'aria-expanded'
 > & {
   title: string;
   subtitle?: string;

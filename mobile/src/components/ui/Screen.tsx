@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, sizes } from '../../theme';
 
 /** The root of every screen: the background, clear of the status bar and display cutouts. */
-export function Screen({ children, testID }: PropsWithChildren<{ testID?: string }>) {
+export function Screen({ children }: PropsWithChildren) {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
 
@@ -15,7 +15,6 @@ export function Screen({ children, testID }: PropsWithChildren<{ testID?: string
         styles.screen,
         { paddingTop: top + sizes.statusStrip, paddingLeft: left, paddingRight: right },
       ]}
-      testID={testID}
     >
       {children}
     </View>

@@ -3,10 +3,7 @@ import { StyleSheet, Switch, View } from 'react-native';
 import { lightColors, useColors } from '../../theme';
 import { ListRow, type ListRowProps } from './ListRow';
 
-type Props = Pick<
-  ListRowProps,
-  'title' | 'subtitle' | 'icon' | 'leading' | 'disabled' | 'testID'
-> & {
+type Props = Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'leading' | 'disabled'> & {
   value: boolean;
   onChange: (value: boolean) => void;
 };

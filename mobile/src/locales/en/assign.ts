@@ -31,10 +31,6 @@ export const assign = {
       one: '%{count} bed left',
       other: '%{count} beds left',
     },
-    floorCount: {
-      one: '%{count} floor',
-      other: '%{count} floors',
-    },
   },
   noTeam: {
     title: 'No housekeepers yet',

@@ -15,7 +15,6 @@ export const inbox = {
     finishedBy: 'Finished by %{name}',
     note: 'Note on %{location}',
     maintenance: 'Repair needed in %{location}',
-    bed: '%{room}, bed %{bed}',
     extraTime: '%{minutes} min extra in %{room}',
     requestNew: 'Request for an extra room',
     approved: 'Request approved',

@@ -1,6 +1,5 @@
 export const maintenance = {
   title: 'Maintenance',
-  roomAndBed: '%{room}, bed %{bed}',
   photo: 'Photo, %{location}',
   tabs: {
     open: 'Open',

@@ -33,10 +33,6 @@ export const assign: Messages['assign'] = {
       one: '%{count} cama por hacer',
       other: '%{count} camas por hacer',
     },
-    floorCount: {
-      one: '%{count} planta',
-      other: '%{count} plantas',
-    },
   },
   noTeam: {
     title: 'Aún no hay personal de limpieza',

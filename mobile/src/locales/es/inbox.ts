@@ -18,7 +18,6 @@ export const inbox: Messages['inbox'] = {
     finishedBy: 'Terminada por %{name}',
     note: 'Nota sobre %{location}',
     maintenance: 'Avería en %{location}',
-    bed: '%{room}, cama %{bed}',
     extraTime: '%{minutes} min extra en %{room}',
     requestNew: 'Solicitud de habitación extra',
     approved: 'Solicitud aprobada',

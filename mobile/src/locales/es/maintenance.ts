@@ -2,7 +2,6 @@ import type { Messages } from '../types';
 
 export const maintenance: Messages['maintenance'] = {
   title: 'Mantenimiento',
-  roomAndBed: '%{room}, cama %{bed}',
   photo: 'Foto, %{location}',
   tabs: {
     open: 'Abiertas',

@@ -33,10 +33,6 @@ export const assign: Messages['assign'] = {
       one: '%{count} letto da fare',
       other: '%{count} letti da fare',
     },
-    floorCount: {
-      one: '%{count} piano',
-      other: '%{count} piani',
-    },
   },
   noTeam: {
     title: 'Ancora nessuno ai piani',

@@ -17,7 +17,6 @@ export const inbox: Messages['inbox'] = {
     finishedBy: 'Completata da %{name}',
     note: 'Nota su %{location}',
     maintenance: 'Guasto in %{location}',
-    bed: '%{room}, letto %{bed}',
     extraTime: '%{minutes} min extra in %{room}',
     requestNew: 'Richiesta di camera extra',
     approved: 'Richiesta approvata',

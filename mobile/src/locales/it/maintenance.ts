@@ -2,7 +2,6 @@ import type { Messages } from '../types';
 
 export const maintenance: Messages['maintenance'] = {
   title: 'Manutenzione',
-  roomAndBed: '%{room}, letto %{bed}',
   photo: 'Foto, %{location}',
   tabs: {
     open: 'Aperti',

@@ -4,7 +4,8 @@ import { PasswordChangeFields, usePasswordChangeForm } from '../../components/Pa
 import { AppText, Button, FormScreen } from '../../components/ui';
 import { useAccount } from '../../hooks/useAccount';
 import { useTranslation } from '../../locales';
-import { signOut, useSessionStore } from '../../stores/sessionStore';
+import { signOut } from '../../stores/sessionActions';
+import { useSessionStore } from '../../stores/sessionStore';
 
 export function ChangeTemporaryPasswordScreen() {
   const { t } = useTranslation();

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { useDeviceStore } from '../../stores/deviceStore';
-import { signOut, useSessionStore } from '../../stores/sessionStore';
+import { signOut } from '../../stores/sessionActions';
+import { useSessionStore } from '../../stores/sessionStore';
 import { writeBeds } from '../../stores/writeActions';
 import { buildAccount, buildBoard, buildSession } from '../../testing/builders';
 import { fillFields, pressControl } from '../../testing/interactions';

@@ -13,7 +13,7 @@ import {
 } from '../../forms';
 import { useTranslation } from '../../locales';
 import { useDeviceStore, type RecentLogin } from '../../stores/deviceStore';
-import { signInHousekeeper } from '../../stores/sessionStore';
+import { signInHousekeeper } from '../../stores/sessionActions';
 import { RecentLogins } from './RecentLogins';
 import { useSignInErrorMessage } from './useSignInErrorMessage';
 

@@ -20,7 +20,7 @@ import {
   useZodForm,
 } from '../../forms';
 import { useTranslation } from '../../locales';
-import { signInManager } from '../../stores/sessionStore';
+import { signInManager } from '../../stores/sessionActions';
 import { useSignInErrorMessage } from './useSignInErrorMessage';
 
 const schema = z.object({ email: emailField, password: currentPasswordField });

@@ -16,7 +16,7 @@ import {
 } from '../../forms';
 import { getDeviceTimeZone, useTranslation } from '../../locales';
 import { chooseLanguage } from '../../stores/language';
-import { signUp } from '../../stores/sessionStore';
+import { signUp } from '../../stores/sessionActions';
 
 const schema = z.object({
   hostelName: nameField,

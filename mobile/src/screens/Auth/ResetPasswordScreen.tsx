@@ -20,7 +20,7 @@ import {
 } from '../../forms';
 import { translateError, useTranslation } from '../../locales';
 import type { RootScreenProps } from '../../navigation/types';
-import { startSession } from '../../stores/sessionStore';
+import { startSession } from '../../stores/sessionActions';
 
 const schema = z.object({ code: requiredField, newPassword: newPasswordField });
 

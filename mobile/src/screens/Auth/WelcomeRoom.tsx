@@ -37,9 +37,11 @@ export function WelcomeRoom() {
         {beds.map((bed) => (
           <View key={bed.label} style={styles.cell}>
             <BedTile
-              {...bed}
-              id={bed.label}
-              cleanStatus={cleanLabels.includes(bed.label) ? 'clean' : 'pending'}
+              bed={{
+                ...bed,
+                id: bed.label,
+                cleanStatus: cleanLabels.includes(bed.label) ? 'clean' : 'pending',
+              }}
               onPress={bed.state === 'stayOver' ? undefined : toggleBed}
             />
           </View>

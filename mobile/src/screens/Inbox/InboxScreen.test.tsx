@@ -4,7 +4,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import { navigationRef } from '../../navigation/navigationRef';
-import { signOut } from '../../stores/sessionStore';
+import { signOut } from '../../stores/sessionActions';
 import { buildAccount, buildBoard } from '../../testing/builders';
 import { advanceTimeInAct, pressControl } from '../../testing/interactions';
 import { renderWithProviders } from '../../testing/renderWithProviders';

@@ -11,11 +11,11 @@ import {
   SegmentedControl,
   Sheet,
 } from '../../components/ui';
+import { describeLocation } from '../../domain/describeBeds';
 import { describeNote } from '../../domain/describeNote';
 import { textField, useSubmit, useZodForm } from '../../forms';
 import { useUpdateTicket } from '../../hooks/useTickets';
 import { useTranslation } from '../../locales';
-import { describeLocation } from './describeLocation';
 import { TICKET_STATUSES } from './ticketStatus';
 
 const ticketSchema = z.object({
@@ -50,7 +50,7 @@ export function EditTicketSheet({ ticket, onClose }: { ticket: Ticket; onClose: 
   return (
     <Sheet
       title={t('maintenance.edit.title')}
-      subtitle={describeLocation(t, ticket)}
+      subtitle={describeLocation(t, ticket.roomName, ticket.note.bedLabel)}
       isDirty={isDirty}
       onClose={onClose}
       footer={<Button label={t('common.save')} isLoading={isSubmitting} onPress={submit} />}

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import type { Ticket } from '../../api/tickets';
 import { PhotoThumbnail } from '../../components/PhotoThumbnail';
 import { AppText, Button, Card, IconButton, Notice, showToast } from '../../components/ui';
+import { describeLocation } from '../../domain/describeBeds';
 import { describeNote } from '../../domain/describeNote';
 import { useUpdateTicket } from '../../hooks/useTickets';
 import { translateError, useTranslation } from '../../locales';
 import { getServerTime } from '../../stores/clock';
 import { spacing } from '../../theme';
-import { describeLocation } from './describeLocation';
 import { TICKET_ACTIONS } from './ticketStatus';
 
 type Props = { ticket: Ticket; onEdit: (ticket: Ticket) => void };
@@ -18,7 +18,7 @@ export function TicketCard({ ticket, onEdit }: Props) {
   const { mutateAsync: updateTicket, isPending } = useUpdateTicket(ticket.id);
   const { note, status, description } = ticket;
   const { nextStatus, icon, variant } = TICKET_ACTIONS[status];
-  const location = describeLocation(t, ticket);
+  const location = describeLocation(t, ticket.roomName, note.bedLabel);
   const actionLabel = t(`maintenance.actions.${status}`);
 
   async function advanceTicket() {

@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BoardNotice } from '../../components/board/BoardNotice';
+import { EarlierDayNotice } from '../../components/board/EarlierDayNotice';
 import { useUndoBarSpace } from '../../components/cleaning/UndoBar';
 import { NotificationPrompt } from '../../components/NotificationPrompt';
 import { PullToRefresh, SectionHeader } from '../../components/ui';
@@ -51,7 +51,7 @@ export function MyRoomList({ view: { date, rooms, progress }, isEarlierDay, onRe
       ListHeaderComponent={
         <View style={styles.header}>
           {isEarlierDay ? (
-            <BoardNotice />
+            <EarlierDayNotice />
           ) : (
             <>
               <ShiftSummary

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { AssignSheet } from '../../components/board/AssignSheet';
 import { BedMenuSheet } from '../../components/board/BedMenuSheet';
-import { BoardNotice } from '../../components/board/BoardNotice';
+import { EarlierDayNotice } from '../../components/board/EarlierDayNotice';
 import { CleaningActions } from '../../components/cleaning/CleaningActions';
 import { CleaningBeds } from '../../components/cleaning/CleaningBeds';
 import { RoomCard } from '../../components/RoomCard';
@@ -24,7 +24,7 @@ export function ActiveRoom({ room, onReport }: Props) {
 
   return (
     <>
-      {isEarlierDay && <BoardNotice />}
+      <EarlierDayNotice />
       <Beds room={room} isReadOnly={isEarlierDay} onReport={onReport} />
       <AssigneeList room={room} />
     </>

@@ -34,11 +34,7 @@ export function BedsCard({ beds, onPressBed, footer }: Props) {
         beds={isShortened ? beds.slice(0, PREVIEW_BED_COUNT) : beds}
         renderBed={(bed) => (
           <BedTile
-            id={bed.id}
-            label={bed.label}
-            state={bed.state}
-            cleanStatus={bed.cleanStatus}
-            isPendingSync={bed.isPendingSync}
+            bed={bed}
             caption={getNightsCaption(t, bed)}
             onPress={onPressBed}
             onLongPress={onPressBed}

@@ -59,10 +59,7 @@ export const CheckOutRoomCard = memo(function CheckOutRoomCard({
   const renderBed = (bed: Bed) => (
     <BedTile
       key={bed.id}
-      id={bed.id}
-      label={bed.label}
-      state={bed.state}
-      cleanStatus={bed.cleanStatus}
+      bed={{ ...bed, isPendingSync: false }}
       caption={getCaption(t, bed)}
       isCompact={isCompact}
       onPress={markBed}

@@ -5,7 +5,8 @@ import { AppText, Button, FormError, FormTextField, Sheet } from '../../componen
 import { requiredField, useSubmit, useZodForm } from '../../forms';
 import { useAccount } from '../../hooks/useAccount';
 import { useTranslation } from '../../locales';
-import { endSession, setHostel } from '../../stores/sessionStore';
+import { endSession } from '../../stores/sessionActions';
+import { setHostel } from '../../stores/sessionStore';
 
 const schema = z.object({ hostelCode: requiredField });
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Button, ConfirmSheet } from '../../components/ui';
 import { useWaitingWriteCount } from '../../hooks/useWrites';
 import { useTranslation } from '../../locales';
-import { signOut } from '../../stores/sessionStore';
+import { signOut } from '../../stores/sessionActions';
 
 /** Signs out at once, or after a warning if changes have yet to be sent. */
 export function SignOutButton() {

@@ -7,7 +7,7 @@ import type { BedView } from '../../domain/boardView';
 import type { PendingWrite } from '../../domain/pendingWrite';
 import { getBoardView } from '../../stores/boardViewStore';
 import { useNoticeStore, type Notice } from '../../stores/noticeStore';
-import { signInHousekeeper, signInManager } from '../../stores/sessionStore';
+import { signInHousekeeper, signInManager } from '../../stores/sessionActions';
 import { waitForStorage } from '../../stores/storage';
 import { useWriteQueueStore } from '../../stores/writeQueueStore';
 import { startSync } from '../../sync/startSync';
