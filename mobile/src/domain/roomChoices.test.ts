@@ -1,8 +1,8 @@
 import type { Board } from '../api/types';
-import { groupRoomChoices } from './roomChoices';
-import { getBoardView } from '../stores/boardViewStore';
 import { buildAssignment, buildBed, buildBoard, buildPerson, buildRoom } from '../testing/builders';
-import { seedStores } from '../testing/stores';
+import { applyPendingWrites } from './applyPendingWrites';
+import { buildBoardView } from './boardView';
+import { groupRoomChoices } from './roomChoices';
 
 const ROOM_IDS = ['room-1', 'room-2'];
 
@@ -14,8 +14,9 @@ function getOfferedRoomIds(overrides: Partial<Board>): [string, string[]][] {
     people: [buildPerson(), buildPerson({ id: 'housekeeper-2' })],
     ...overrides,
   });
-  seedStores({ board });
-  return groupRoomChoices(getBoardView()!.rooms, 'housekeeper-1').map(({ category, choices }) => [
+  const beds = applyPendingWrites(board, [], 'manager-1');
+  const view = buildBoardView(board, beds, { isEarlierDay: false, isSyncDelayed: false });
+  return groupRoomChoices(view.rooms, 'housekeeper-1').map(({ category, choices }) => [
     category,
     choices.map(({ room }) => room.id),
   ]);
