@@ -60,7 +60,7 @@ test('Split evenly', async ({ phone, sample, t, capture }) => {
   await phone.getByRole('checkbox', /^Luca Ferri/).tap();
   await expect(phone.getButton(t('assign.assignBeds', { count: 8 }))).toBeEnabled();
   await capture('split');
-  await phone.tapButton(/^Room 5,/);
+  await phone.tapButton(/^Room 5:/);
   await capture('split-move');
 });
 

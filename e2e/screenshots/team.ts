@@ -44,7 +44,7 @@ test('Team', async ({ phone, sample, t, capture }) => {
   await phone.tapButton(t('team.deactivation.action'));
   await capture('08-deactivate');
   await phone.tapButton(t('team.deactivation.confirm'));
-  await expect(phone.page.getByRole('dialog')).toBeHidden();
+  await expect(phone.page.getByRole('dialog')).toHaveCount(0);
 
   await phone.tapButton(/^Amina Diallo/);
   await capture('09-deactivated-member');

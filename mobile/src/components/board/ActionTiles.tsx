@@ -5,7 +5,7 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radius, sizes, spacing, tones, useColors, type Tone } from '../../theme';
 import { AppText, Icon, PressableScale, useControlFill, type IconName } from '../ui';
 
-/** Wraps a two-word label before it reaches the edges of a wide tile. */
+/** Wraps a two-word label before it reaches the edges of one of four tiles. */
 const MAX_LABEL_WIDTH = 72;
 
 export interface TileAction {
@@ -19,24 +19,26 @@ export interface TileAction {
   onPress: () => void;
 }
 
-/** Four actions or choices side by side, in two rows when the text is large. */
+/** Up to four actions or choices side by side, in two rows when the text is large. */
 export function ActionTiles({ actions }: { actions: readonly TileAction[] }) {
   const isChoice = actions.some((action) => action.isSelected !== undefined);
+  const { fontScale } = useWindowDimensions();
+  const maxLabelWidth = actions.length > 2 ? MAX_LABEL_WIDTH * Math.max(fontScale, 1) : undefined;
   const flexBasis = useIsLargeText() ? '40%' : '20%';
 
   return (
     <View role={isChoice ? 'radiogroup' : undefined} style={styles.row}>
       {actions.map((action) => (
         <View key={action.label} style={{ flexBasis, flexGrow: 1 }}>
-          <ActionTile {...action} />
+          <ActionTile action={action} maxLabelWidth={maxLabelWidth} />
         </View>
       ))}
     </View>
   );
 }
 
-function ActionTile({ label, icon, tone, count, isSelected, disabled, onPress }: TileAction) {
-  const { fontScale } = useWindowDimensions();
+function ActionTile({ action, maxLabelWidth }: { action: TileAction; maxLabelWidth?: number }) {
+  const { label, icon, tone, count, isSelected, disabled, onPress } = action;
   const colors = useColors();
   const controlFill = useControlFill();
   const { foreground, background } = tones[tone];
@@ -69,7 +71,7 @@ function ActionTile({ label, icon, tone, count, isSelected, disabled, onPress }:
         color={color}
         align="center"
         maxFontSizeMultiplier={1.4}
-        style={{ maxWidth: MAX_LABEL_WIDTH * Math.max(fontScale, 1) }}
+        style={{ maxWidth: maxLabelWidth }}
       >
         {preventHyphenBreak(label)}
       </AppText>

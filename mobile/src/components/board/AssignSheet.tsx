@@ -5,7 +5,6 @@ import { findBeds, findBedsById, getBeds } from '../../domain/bedGroups';
 import type { BoardView } from '../../domain/boardView';
 import { describeBeds, describeLoad } from '../../domain/describeBeds';
 import { isToDo } from '../../domain/progress';
-import { joinFacts } from '../../domain/text';
 import { findHeldBeds, getActiveHousekeepers, getHolders } from '../../domain/workload';
 import { useBoard } from '../../hooks/useBoard';
 import { useTranslation } from '../../locales';
@@ -44,10 +43,11 @@ function AssignFormSheet({ view, bedIds, onClose, onDone }: Props & { view: Boar
   const beds = getBeds(groups);
   const holders = getHolders(beds);
   const toDoCount = beds.filter(isToDo).length;
+  const bedsText = describeBeds(t, groups);
   const toDoText = toDoCount < beds.length && t('assign.toCleanCount', { count: toDoCount });
   const headerProps = {
     title: t('assign.assignBeds', { count: beds.length }),
-    subtitle: joinFacts(describeBeds(t, groups), toDoText),
+    subtitle: toDoText ? `${bedsText} (${toDoText})` : bedsText,
     onClose,
   };
 

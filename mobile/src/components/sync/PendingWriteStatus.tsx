@@ -38,7 +38,7 @@ function DraftStatus({ write }: Props) {
   return (
     <View style={styles.status}>
       <Button icon="refresh" label={t('sync.uploadFailed')} onPress={() => retryUpload(write.id)} />
-      <ButtonRow>
+      <ButtonRow isProportional>
         <Button
           variant="soft"
           label={t('sync.sendWithoutPhoto')}

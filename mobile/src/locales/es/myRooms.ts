@@ -5,7 +5,7 @@ export const myRooms: Messages['myRooms'] = {
   stale: 'Sin actualizar, %{date}',
   bedsToGo: { one: 'cama por hacer', other: 'camas por hacer' },
   roomDone: 'Habitación lista',
-  doneAt: 'Lista: %{time}',
+  doneAt: 'Lista a las %{time}',
   waitForGuest: 'Espera al huésped',
   bedHint: 'Marca la cama como limpia',
   stayOver: '%{name}: el huésped se queda otra noche, no hay nada que limpiar.',

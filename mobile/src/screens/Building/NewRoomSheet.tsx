@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
-import { Button, FormError, FormTextField, Sheet } from '../../components/ui';
+import { Button, ButtonRow, FormError, FormTextField, Sheet } from '../../components/ui';
 import { useTranslation } from '../../locales';
-import { spacing } from '../../theme';
 import { BedsField } from './BedsField';
 import { RoomTypeControl } from './RoomTypeControl';
 import { useNewRoomForm, type NewRoomOptions } from './useNewRoomForm';
@@ -18,7 +16,6 @@ export function NewRoomSheet(options: NewRoomOptions) {
 
   function getSaveProps(kind: 'close' | 'next', save: () => Promise<void>) {
     return {
-      style: styles.button,
       isLoading: isSubmitting && lastSave === kind,
       disabled: isSubmitting && lastSave !== kind,
       onPress: () => {
@@ -38,14 +35,14 @@ export function NewRoomSheet(options: NewRoomOptions) {
       footer={
         <>
           <FormError control={form.control} />
-          <View style={styles.buttons}>
+          <ButtonRow isProportional>
             <Button
               variant="soft"
               label={t('building.room.saveAndAddAnother')}
               {...getSaveProps('next', saveAndProposeNext)}
             />
             <Button label={t('common.save')} {...getSaveProps('close', saveAndClose)} />
-          </View>
+          </ButtonRow>
         </>
       }
     >
@@ -73,9 +70,3 @@ export function NewRoomSheet(options: NewRoomOptions) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  // The labels differ too much in length for a ButtonRow's equal widths.
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  button: { flexGrow: 1, flexShrink: 1 },
-});

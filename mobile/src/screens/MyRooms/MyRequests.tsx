@@ -33,7 +33,7 @@ export function MyRequests({ date }: { date: string }) {
             key={write.id}
             {...REPORT_APPEARANCE.request}
             title={t('reports.request.title')}
-            details={[formatTime(write.occurredAt), write.body.message]}
+            details={[write.body.message, formatTime(write.occurredAt)]}
             write={write}
           />
         ))}
@@ -53,7 +53,7 @@ function RequestRow({ request }: { request: RoomRequest }) {
     <ReportRow
       {...STATUS_APPEARANCE[status]}
       title={t(`myRooms.requests.${status}`, { room: approvedRoom?.name ?? '' })}
-      details={[formatTime(request.occurredAt), request.message]}
+      details={[request.message, formatTime(request.occurredAt)]}
       photoUrl={status === 'pending' ? request.photoUrl : null}
     >
       {rejectReason ? (

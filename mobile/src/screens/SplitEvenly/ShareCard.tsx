@@ -60,7 +60,7 @@ export function ShareCard({ person, share, isLoading, onToggle, onPressRoom }: P
           {share.newGroups.map((group) => (
             <Chip
               key={group.room.id}
-              label={`${group.room.name}, ${t('common.bedCount', { count: group.beds.length })}`}
+              label={`${group.room.name}: ${t('common.bedCount', { count: group.beds.length })}`}
               onPress={() => onPressRoom(group)}
             />
           ))}

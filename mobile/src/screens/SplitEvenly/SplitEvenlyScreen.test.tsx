@@ -58,7 +58,7 @@ test("the proposal shows each person's total and rooms", async () => {
 
   const card = within(await screen.findByTestId('share-Maria'));
 
-  expect(await card.findByRole('button', { name: 'Dorm 1, 2 beds' })).toBeOnTheScreen();
+  expect(await card.findByRole('button', { name: 'Dorm 1: 2 beds' })).toBeOnTheScreen();
   expect(card.getByRole('checkbox', { name: 'Maria, 2 beds, Ground floor' })).toBeChecked();
 });
 
@@ -81,7 +81,7 @@ test('saving sends the split once and returns to Today', async () => {
 
 test('a moved room is saved with its new person', async () => {
   const getSavedSplits = await openSplit();
-  await pressControl('Dorm 2, 1 bed');
+  await pressControl('Dorm 2: 1 bed');
   await pressControl(/^Maria/, 'radio');
 
   await save();
@@ -136,12 +136,12 @@ test('Retry fetches a proposal that failed', async () => {
 
   await pressControl('Retry');
 
-  expect(await screen.findByRole('button', { name: 'Dorm 1, 2 beds' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Dorm 1: 2 beds' })).toBeOnTheScreen();
 });
 
 test('a failed save says why and keeps the moves', async () => {
   await openSplit();
-  await pressControl('Dorm 2, 1 bed');
+  await pressControl('Dorm 2: 1 bed');
   await pressControl(/^Maria/, 'radio');
   stubApi({});
 
