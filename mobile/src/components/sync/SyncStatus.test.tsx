@@ -45,7 +45,7 @@ describe('the pill', () => {
 
   it.each([
     ['en', 'Offline, 2 changes waiting'],
-    ['it', 'Offline, 2 modifiche in attesa'],
+    ['it', 'Offline, 2 in attesa'],
     ['es', 'Sin conexión, 2 cambios pendientes'],
   ] as const)('counts the waiting changes offline in %s', (language, expected) => {
     useConnectionStore.setState({ isOnline: false });

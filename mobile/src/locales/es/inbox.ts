@@ -34,7 +34,7 @@ export const inbox: Messages['inbox'] = {
   push: {
     title: 'Notificaciones',
     on: 'Activadas',
-    off: 'Desactivadas',
+    off: 'Apagadas',
     offHint: 'Los avisos siguen en la app',
     promptTitle: '¿Activar las notificaciones?',
     promptMessage: {

@@ -33,8 +33,8 @@ export const inbox: Messages['inbox'] = {
   push: {
     title: 'Notifiche',
     on: 'Attive',
-    off: 'Disattivate',
-    offHint: "Gli avvisi restano nell'app",
+    off: 'Spente',
+    offHint: 'Restano gli Avvisi',
     promptTitle: 'Attivare le notifiche?',
     promptMessage: {
       manager: 'Ti avvisiamo quando una camera è pulita o qualcuno ha bisogno di te.',

@@ -15,7 +15,7 @@ export const myRooms: Messages['myRooms'] = {
   },
   undo: {
     action: 'Annulla',
-    bedCleaned: 'Pulizia segnata: %{name}',
+    bedCleaned: 'Pulito: %{name}',
     roomCleaned: 'Camera finita: %{name}',
     tooLate: '%{name}: la pulizia è già segnata. Per cambiarla chiedi al responsabile.',
   },

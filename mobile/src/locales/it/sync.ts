@@ -4,8 +4,8 @@ export const sync: Messages['sync'] = {
   pill: {
     offline: 'Offline',
     offlineWithCount: {
-      one: 'Offline, %{count} modifica in attesa',
-      other: 'Offline, %{count} modifiche in attesa',
+      one: 'Offline, %{count} in attesa',
+      other: 'Offline, %{count} in attesa',
     },
     sending: { one: 'Invio di %{count} modifica', other: 'Invio di %{count} modifiche' },
     notSaved: { one: '%{count} non salvata', other: '%{count} non salvate' },

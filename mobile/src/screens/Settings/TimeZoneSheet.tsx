@@ -20,10 +20,7 @@ import {
 } from '../../locales';
 import { getServerTime } from '../../stores/clock';
 import { setHostel } from '../../stores/sessionStore';
-import { getTimeZoneCity, searchTimeZones, type TimeZoneMatch } from './timeZones';
-
-/** "GMT+1" */
-const UTC_OFFSET_PATTERN = 'O';
+import { formatUtcOffset, getTimeZoneCity, searchTimeZones, type TimeZoneMatch } from './timeZones';
 
 type Props = { timeZone: string; onClose: () => void };
 
@@ -63,12 +60,12 @@ export function TimeZoneSheet({ timeZone, onClose }: Props) {
       />
       <Group>
         {matches.map(({ timeZone: zone, matchedName }) => {
-          const { formatPattern, formatTime } = createDateFormatters(language, zone);
+          const { formatTime } = createDateFormatters(language, zone);
           return (
             <ChoiceRow
               key={zone}
               title={getTimeZoneCity(language, zone)}
-              subtitle={joinFacts(formatPattern(now, UTC_OFFSET_PATTERN), matchedName)}
+              subtitle={joinFacts(formatUtcOffset(zone, now), matchedName)}
               value={formatTime(now)}
               isChecked={zone === selectedZone}
               onPress={() => setSelectedZone(zone)}

@@ -1,4 +1,4 @@
-import { getTimeZoneCity, searchTimeZones } from './timeZones';
+import { formatUtcOffset, getTimeZoneCity, searchTimeZones } from './timeZones';
 
 test.each([
   ['its own city', 'new york', 'America/New_York'],
@@ -25,6 +25,13 @@ test('a zone that is found by another city names that city', () => {
 
 test('the city of a zone is translated', () => {
   expect(getTimeZoneCity('es', 'Europe/Lisbon')).toBe('Lisboa');
+});
+
+test.each([
+  ['America/Los_Angeles', 'GMT-8'],
+  ['Asia/Kolkata', 'GMT+5:30'],
+])('the offset of %s in January is %s', (timeZone, expected) => {
+  expect(formatUtcOffset(timeZone, Date.parse('2027-01-10T12:00:00Z'))).toBe(expected);
 });
 
 test('a zone is displayed as its city', () => {

@@ -1,4 +1,5 @@
 import { rawTimeZones } from '@vvo/tzdb';
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 
 import { normalizeSearchText } from '../../domain/searchText';
 import { isKnownTimeZone, translateCityName, type Language } from '../../locales';
@@ -15,6 +16,11 @@ export type TimeZoneMatch = {
 export function getTimeZoneCity(language: Language, timeZone: string): string {
   const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
   return translateCityName(language, city);
+}
+
+/** Returns "GMT+1", or undefined for a zone that the phone does not know. */
+export function formatUtcOffset(timeZone: string, timestamp: number): string | undefined {
+  return isKnownTimeZone(timeZone) ? formatInTimeZone(timestamp, timeZone, 'O') : undefined;
 }
 
 /** Returns the zones whose name, country or main cities contain `query`, city names first. */
