@@ -15,7 +15,7 @@ test('acceptance check 12: My rooms is in Italian when the language is Italian',
   const dorm = phone.getRoomCard('Dorm 1');
   await expect(phone.getText('Le mie camere')).toBeVisible();
   await expect(
-    phone.getText(/^(lune|marte|mercole|giove|vener)dì |^(sabato|domenica) /),
+    phone.getText(/^(Lune|Marte|Mercole|Giove|Vener)dì |^(Sabato|Domenica) /),
   ).toBeVisible();
   await expect(phone.getText('letti da fare')).toBeVisible();
   await expect(phone.getText('Da fare prima')).toBeVisible();
