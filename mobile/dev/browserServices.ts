@@ -24,6 +24,8 @@ export const browserServices: Partial<Services> = {
   tokenStorage,
   network,
   shareFile: downloadFile,
+  // A download leaves no copy in the app.
+  deleteSharedFile: () => undefined,
   photoSource,
   photoStore,
 };

@@ -3,7 +3,7 @@ import { filePhotoStore } from './filePhotoStore';
 import { localPushGateway } from './localPushGateway';
 import { netInfoMonitor } from './netInfoMonitor';
 import { secureTokenStorage } from './secureTokenStorage';
-import { shareFile } from './shareFile';
+import { deleteSharedFile, shareFile } from './shareFile';
 import type { Services } from './types';
 
 export const nativeServices: Services = {
@@ -11,6 +11,7 @@ export const nativeServices: Services = {
   tokenStorage: secureTokenStorage,
   network: netInfoMonitor,
   shareFile,
+  deleteSharedFile,
   photoSource: devicePhotoSource,
   photoStore: filePhotoStore,
   pushGateway: localPushGateway,

@@ -71,6 +71,8 @@ export interface Services {
   network: NetworkMonitor;
   /** Offers `file` in the share sheet. */
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the app's copy of the last shared file. */
+  deleteSharedFile(): void;
   photoSource: PhotoSource;
   photoStore: PhotoStore;
   pushGateway: PushGateway;

@@ -34,6 +34,13 @@ describe('the erasure of an account', () => {
     expect(removePhoto).toHaveBeenCalledWith('photo-1');
   });
 
+  it('deletes the last exported history', async () => {
+    await seedSharedPhone();
+    const deleteSharedFile = jest.spyOn(getServices(), 'deleteSharedFile');
+    await endSession('account_erased');
+    expect(deleteSharedFile).toHaveBeenCalled();
+  });
+
   it.each([null, '2027-01-20T00:00:00Z'])(
     "keeps a colleague's write while the hostel's erasure date is %s",
     async (erasesAt) => {

@@ -25,4 +25,5 @@ export async function eraseAccountData({ user, hostel }: Account): Promise<void>
 
   if (isHostelErased && hostelCode === hostel.code) updateDevice({ hostelCode: '' });
   await Promise.all([...userIds].map(eraseUserData)).catch(ignoreStorageError);
+  getServices().deleteSharedFile();
 }

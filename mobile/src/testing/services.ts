@@ -16,6 +16,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     tokenStorage: createMemoryTokenStorage(),
     network: { subscribe: () => () => undefined },
     shareFile: async () => undefined,
+    deleteSharedFile: () => undefined,
     photoSource: {
       requestCameraPermission: async () => true,
       pickPhoto: async () => 'file:///cache/picked.heic',
