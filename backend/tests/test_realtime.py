@@ -19,6 +19,16 @@ def test_housekeeper_receives_only_their_own_beds(hostel, manager, housekeeper, 
     assert [bed["id"] for bed in payload["beds"]] == room.bed_ids[:1]
 
 
+def test_write_of_over_200_beds_tells_phones_to_refetch(hostel, manager, room, events):
+    hall = hostel.create_room("Hall", [str(number) for number in range(200)])
+    changes = [{"bedId": bed_id, "state": "stayOver"} for bed_id in room.bed_ids + hall.bed_ids]
+    events.clear()
+
+    manager.patch("/beds", {"changes": changes})
+
+    assert events.get_names(manager) == ["board.changed"]
+
+
 def test_colleague_receives_nothing_about_other_beds(housekeeper, colleague, assigned_room, events):
     housekeeper.clean_beds(assigned_room.bed_ids)
 

@@ -15,3 +15,5 @@ control_socket_disable = True
 def post_worker_init(_worker: object) -> None:
     # Excludes the objects of start-up from garbage collection, which shortens its pauses.
     gc.freeze()
+    # At the default of 700 new objects, collections take a fifth of a large response's time.
+    gc.set_threshold(20_000)

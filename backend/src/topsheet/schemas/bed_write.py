@@ -7,6 +7,7 @@ from topsheet.models import BedState, CleanStatus, WriteOutcome
 from topsheet.schemas.base import ResponseSchema, Schema
 from topsheet.schemas.building import BedSchema
 from topsheet.schemas.fields import Choice
+from topsheet.schemas.flat import FlatResponseSchema
 from topsheet.schemas.queued_write import QueuedWriteSchema
 from topsheet.schemas.validators import validate_distinct_ids
 
@@ -54,7 +55,7 @@ class BedsWriteSchema(QueuedWriteSchema):
         validate_distinct_ids([change["bed_id"] for change in changes if "bed_id" in change])
 
 
-class BedOutcomeSchema(ResponseSchema):
+class BedOutcomeSchema(FlatResponseSchema):
     bed_id = fields.UUID()
     outcome = Choice(WriteOutcome)
 
@@ -64,10 +65,10 @@ class BedUpdateSchema(ResponseSchema):
 
     date = fields.Date()
     revision = fields.Integer()
-    beds = fields.List(fields.Nested(BedSchema))
+    beds = fields.Nested(BedSchema, many=True)
 
 
 class BedWriteResultSchema(BedUpdateSchema):
     """`beds` omits the beds that the caller may no longer see."""
 
-    outcomes = fields.List(fields.Nested(BedOutcomeSchema))
+    outcomes = fields.Nested(BedOutcomeSchema, many=True)

@@ -21,8 +21,8 @@ class BoardSchema(ResponseSchema):
     ends_at = fields.DateTime(metadata={"description": "When the next daily reset is due."})
     revision = fields.Integer()
     floors = fields.List(fields.Nested(FloorSchema))
-    rooms = fields.List(fields.Nested(RoomSchema))
-    beds = fields.List(fields.Nested(BedSchema))
+    rooms = fields.Nested(RoomSchema, many=True)
+    beds = fields.Nested(BedSchema, many=True)
     assignments = fields.List(fields.Nested(AssignmentSchema))
     people = fields.List(
         fields.Nested(PersonSchema),

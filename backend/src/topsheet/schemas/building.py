@@ -4,6 +4,7 @@ from topsheet import limits
 from topsheet.models import BedState, CleanStatus, RoomType
 from topsheet.schemas.base import ResponseSchema, Schema
 from topsheet.schemas.fields import Choice, Name
+from topsheet.schemas.flat import FlatResponseSchema
 
 
 class FloorSchema(ResponseSchema):
@@ -12,7 +13,7 @@ class FloorSchema(ResponseSchema):
     level = fields.Integer()
 
 
-class RoomSchema(ResponseSchema):
+class RoomSchema(FlatResponseSchema):
     id = fields.UUID()
     floor_id = fields.UUID()
     name = fields.String()
@@ -20,7 +21,7 @@ class RoomSchema(ResponseSchema):
     sort_index = fields.Integer()
 
 
-class BedSchema(ResponseSchema):
+class BedSchema(FlatResponseSchema):
     id = fields.UUID()
     room_id = fields.UUID()
     label = fields.String()
@@ -39,10 +40,6 @@ class BedSchema(ResponseSchema):
         metadata={"description": "Consecutive nights as a stay-over, up to last night."}
     )
     revision = fields.Integer()
-
-    def get_attribute(self, obj: object, attr: str, default: object) -> object:
-        # Skips marshmallow's mapping and dotted-path lookups, a third of the time of a dump.
-        return getattr(obj, attr)
 
 
 class FloorNameSchema(Schema):

@@ -5,13 +5,14 @@ from marshmallow import ValidationError, fields, validate, validates_schema
 
 from topsheet.schemas.account import PersonSchema
 from topsheet.schemas.base import ResponseSchema, Schema
+from topsheet.schemas.flat import FlatResponseSchema
 from topsheet.schemas.report import ExtraTimeSchema, NoteSchema
 
 # Keeps the days before a requested date within the calendar.
 EARLIEST_DATE = datetime.date(2000, 1, 1)
 
 
-class CleaningSchema(ResponseSchema):
+class CleaningSchema(FlatResponseSchema):
     bed_label = fields.String()
     occurred_at = fields.DateTime()
 
@@ -19,7 +20,7 @@ class CleaningSchema(ResponseSchema):
 class RoomCleaningsSchema(ResponseSchema):
     id = fields.UUID()
     name = fields.String()
-    cleanings = fields.List(fields.Nested(CleaningSchema))
+    cleanings = fields.Nested(CleaningSchema, many=True)
 
 
 class HistoryExtraTimeSchema(ExtraTimeSchema):

@@ -12,8 +12,11 @@ from topsheet.models import Role, User, UserSession
 from topsheet.schemas.bed_write import BedUpdateSchema
 from topsheet.schemas.event import ChangeEventSchema, EventName
 from topsheet.services.holdings import load_holdings
-from topsheet.services.hostel_write import ChangeEvent, HostelWrite
+from topsheet.services.hostel_write import EVERYONE, ChangeEvent, HostelWrite
 from topsheet.services.visibility import get_visibility
+
+# A wider change tells phones to refetch the board, which is compressed and cheaper to build.
+MAX_BEDS_PER_EVENT = 200
 
 bed_update_schema = BedUpdateSchema()
 change_event_schema = ChangeEventSchema()
@@ -70,6 +73,10 @@ def _route_change_event(
 def _route_bed_updates(write: HostelWrite, listeners: Sequence[Listener]) -> list[RoutedEvent]:
     if not write.changed_beds:
         return []
+    if len(write.changed_beds) > MAX_BEDS_PER_EVENT:
+        refetch = ChangeEvent(EventName.BOARD_CHANGED, EVERYONE, frozenset(), None)
+        return [_route_change_event(write, refetch, listeners)]
+
     holdings = load_holdings(write.hostel, [bed.id for bed in write.changed_beds])
     update = bed_update_schema.dump(
         {"date": write.hostel.board_date, "revision": write.revision, "beds": write.changed_beds}

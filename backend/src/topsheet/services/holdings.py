@@ -3,10 +3,11 @@
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, or_, select
+from sqlalchemy import bindparam, or_, select
 
 from topsheet.extensions import db
 from topsheet.models import AssignedBed, Assignment, Hostel, User
+from topsheet.services.loaders import is_in_id_list
 from topsheet.services.write_stamp import WriteStamp
 
 _HOLDINGS_QUERY = (
@@ -20,11 +21,14 @@ _HOLDINGS_QUERY = (
 )
 _CURRENT_HOLDINGS_QUERY = _HOLDINGS_QUERY.where(AssignedBed.released_at.is_(None))
 _PAST_HOLDINGS_QUERY = _HOLDINGS_QUERY.where(
+    # The first two follow from the join, and let PostgreSQL skip other days' assignments.
+    Assignment.hostel_id == bindparam("hostel_id"),
+    Assignment.board_date == bindparam("board_date"),
     User.id == bindparam("housekeeper_id"),
     AssignedBed.created_at <= bindparam("instant"),
     or_(AssignedBed.released_at.is_(None), AssignedBed.released_at > bindparam("instant")),
 )
-_IS_LISTED_BED = AssignedBed.bed_id == any_(bindparam("bed_ids"))
+_IS_LISTED_BED = is_in_id_list(AssignedBed.bed_id, "bed_ids")
 _CURRENT_BED_HOLDINGS_QUERY = _CURRENT_HOLDINGS_QUERY.where(_IS_LISTED_BED)
 _PAST_BED_HOLDINGS_QUERY = _PAST_HOLDINGS_QUERY.where(_IS_LISTED_BED)
 

@@ -5,7 +5,8 @@ from functools import cache
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, any_, bindparam, func, select
+from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, bindparam, func, select
+from sqlalchemy.orm import InstrumentedAttribute
 
 from topsheet.errors import ApiError, ErrorCode
 from topsheet.extensions import db
@@ -40,6 +41,11 @@ def load_record(
     return load_records(model, hostel, [record_id], include_archived=include_archived)[record_id]
 
 
+def is_in_id_list(column: InstrumentedAttribute[UUID], parameter_name: str) -> ColumnElement[bool]:
+    """Match a list parameter by a join. A prepared `= ANY` would scan the list for every row."""
+    return column.in_(select(func.unnest(bindparam(parameter_name, type_=ARRAY(Uuid)))))
+
+
 def count_rows(statement: Select[RecordT]) -> int:
     return db.session.execute(select(func.count()).select_from(statement.subquery())).scalar_one()
 
@@ -54,7 +60,7 @@ def _select_active(model: type[RecordT], include_archived: bool) -> Select[Recor
 def _build_id_query(model: type[RecordT], include_archived: bool) -> Select[RecordT]:
     return (
         _select_active(model, include_archived)
-        .where(model.hostel_id == bindparam("hostel_id"), model.id == any_(bindparam("ids")))
+        .where(model.hostel_id == bindparam("hostel_id"), is_in_id_list(model.id, "ids"))
         # A row that was read before the hostel's lock was taken may have changed since.
         .execution_options(populate_existing=True)
     )
