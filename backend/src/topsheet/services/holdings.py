@@ -20,17 +20,14 @@ _HOLDINGS_QUERY = (
     )
 )
 _CURRENT_HOLDINGS_QUERY = _HOLDINGS_QUERY.where(AssignedBed.released_at.is_(None))
-_PAST_HOLDINGS_QUERY = _HOLDINGS_QUERY.where(
-    # The first two follow from the join, and let PostgreSQL skip other days' assignments.
-    Assignment.hostel_id == bindparam("hostel_id"),
-    Assignment.board_date == bindparam("board_date"),
+_IS_LISTED_BED = is_in_id_list(AssignedBed.bed_id, "bed_ids")
+_CURRENT_BED_HOLDINGS_QUERY = _CURRENT_HOLDINGS_QUERY.where(_IS_LISTED_BED)
+_PAST_BED_HOLDINGS_QUERY = _HOLDINGS_QUERY.where(
+    _IS_LISTED_BED,
     User.id == bindparam("housekeeper_id"),
     AssignedBed.created_at <= bindparam("instant"),
     or_(AssignedBed.released_at.is_(None), AssignedBed.released_at > bindparam("instant")),
 )
-_IS_LISTED_BED = is_in_id_list(AssignedBed.bed_id, "bed_ids")
-_CURRENT_BED_HOLDINGS_QUERY = _CURRENT_HOLDINGS_QUERY.where(_IS_LISTED_BED)
-_PAST_BED_HOLDINGS_QUERY = _PAST_HOLDINGS_QUERY.where(_IS_LISTED_BED)
 
 
 class Holding(NamedTuple):
@@ -50,12 +47,10 @@ def load_holdings(hostel: Hostel, bed_ids: list[UUID] | None = None) -> list[Hol
     return [Holding(*row) for row in rows]
 
 
-def load_holdings_at(
-    housekeeper: User, stamp: WriteStamp, bed_ids: list[UUID] | None = None
-) -> list[Holding]:
-    """Load the beds, all or of `bed_ids`, that `housekeeper` held at the time of `stamp`."""
+def load_holdings_at(housekeeper: User, stamp: WriteStamp, bed_ids: list[UUID]) -> list[Holding]:
+    """Load those of `bed_ids` that `housekeeper` held at the time of `stamp`."""
     rows = db.session.execute(
-        _PAST_HOLDINGS_QUERY if bed_ids is None else _PAST_BED_HOLDINGS_QUERY,
+        _PAST_BED_HOLDINGS_QUERY,
         {
             "hostel_id": housekeeper.hostel_id,
             "board_date": stamp.board_date,

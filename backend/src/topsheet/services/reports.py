@@ -18,7 +18,6 @@ from topsheet.models import (
     User,
 )
 from topsheet.schemas.event import EventName
-from topsheet.services.beds import list_beds
 from topsheet.services.holdings import Holding, load_holdings, load_holdings_at
 from topsheet.services.hostel_write import MANAGERS, HostelWrite
 from topsheet.services.loaders import load_record
@@ -128,11 +127,16 @@ def _require_holding(
     housekeeper: User, stamp: WriteStamp, room_id: UUID, bed_id: UUID | None = None
 ) -> Holding:
     """Return the holding of `bed_id` at the time of `stamp`, or of any bed in `room_id`."""
-    for holding in load_holdings_at(housekeeper, stamp):
-        if holding.room_id == room_id and bed_id in (None, holding.bed_id):
-            return holding
+    bed_ids = [bed_id] if bed_id else _load_bed_ids(room_id)
+    if holdings := load_holdings_at(housekeeper, stamp, bed_ids):
+        return holdings[0]
     subject = f"Bed {bed_id}" if bed_id else f"Room {room_id}"
     raise ApiError(403, ErrorCode.FORBIDDEN, f"{subject} was not held at occurredAt.")
+
+
+def _load_bed_ids(room_id: UUID) -> list[UUID]:
+    """Includes archived beds, which someone may have held earlier."""
+    return list(db.session.scalars(select(Bed.id).where(Bed.room_id == room_id)))
 
 
 def _open_ticket(write: HostelWrite, note: Note) -> None:
@@ -144,7 +148,7 @@ def _open_ticket(write: HostelWrite, note: Note) -> None:
 
 def _load_reader_ids(write: HostelWrite, note: Note) -> set[UUID]:
     """Return the housekeepers who may see `note`."""
-    bed_ids = [bed.id for bed in list_beds(write.hostel, [note.room_id])]
+    bed_ids = [note.bed_id] if note.bed_id else _load_bed_ids(note.room_id)
     holdings = load_holdings(write.hostel, bed_ids)
     return {
         housekeeper_id
