@@ -3,9 +3,10 @@ from topsheet.routes.authorization import (
     authorize,
     begin_current_write,
     get_current_session,
-    limit_password_attempts,
+    limit_costly_requests,
 )
 from topsheet.routes.blueprint import Arguments, Blueprint
+from topsheet.routes.staggering import stagger_requests
 from topsheet.schemas.account import AccountSchema
 from topsheet.schemas.auth import (
     HousekeeperSignInSchema,
@@ -21,7 +22,7 @@ blueprint = Blueprint("auth", __name__, url_prefix="/auth")
 
 
 @blueprint.post("/manager/signup")
-@limit_password_attempts
+@limit_costly_requests
 @blueprint.arguments(SignUpSchema)
 @blueprint.response(201, SessionSchema)
 def sign_up(body: Arguments) -> SessionTokens:
@@ -30,7 +31,8 @@ def sign_up(body: Arguments) -> SessionTokens:
 
 
 @blueprint.post("/manager/login")
-@limit_password_attempts
+@limit_costly_requests
+@stagger_requests
 @blueprint.arguments(ManagerSignInSchema)
 @blueprint.response(200, SessionSchema)
 def sign_in_manager(body: Arguments) -> SessionTokens:
@@ -39,7 +41,8 @@ def sign_in_manager(body: Arguments) -> SessionTokens:
 
 
 @blueprint.post("/housekeeper/login")
-@limit_password_attempts
+@limit_costly_requests
+@stagger_requests
 @blueprint.arguments(HousekeeperSignInSchema)
 @blueprint.response(200, SessionSchema)
 def sign_in_housekeeper(body: Arguments) -> SessionTokens:
@@ -65,7 +68,7 @@ def sign_out() -> None:
 
 
 @blueprint.post("/password")
-@limit_password_attempts
+@limit_costly_requests
 @authorize(allow_temporary_password=True)
 @blueprint.arguments(PasswordChangeSchema)
 @blueprint.response(200, AccountSchema)

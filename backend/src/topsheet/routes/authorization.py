@@ -22,8 +22,8 @@ from topsheet.services.transaction import begin_write, reset_day_if_due
 
 View = Callable[..., Any]
 
-# For routes that hash a password. A whole hostel shares one address, so 50 phones must fit.
-limit_password_attempts = limiter.limit("300 per minute")
+# For routes that hash a password or decode an image. A hostel's 50 phones share one address.
+limit_costly_requests = limiter.limit("300 per minute")
 
 
 def authorize(

@@ -7,8 +7,15 @@ from flask import Response, request, send_file
 from topsheet import limits
 from topsheet.media_urls import ROTATION_SECONDS
 from topsheet.models import Upload
-from topsheet.routes.authorization import View, authorize, begin_current_write, get_current_user
+from topsheet.routes.authorization import (
+    View,
+    authorize,
+    begin_current_write,
+    get_current_user,
+    limit_costly_requests,
+)
 from topsheet.routes.blueprint import Arguments, Blueprint
+from topsheet.routes.staggering import stagger_requests
 from topsheet.schemas.media import MediaSignatureSchema, UploadCreateSchema, UploadSchema
 from topsheet.services import media
 from topsheet.services.blocking import release_connection, run_in_thread
@@ -32,6 +39,8 @@ def accept_image_body(view: View) -> View:
 
 
 @blueprint.post("")
+@limit_costly_requests
+@stagger_requests
 @authorize()
 @accept_image_body
 @blueprint.arguments(UploadCreateSchema, location="files")

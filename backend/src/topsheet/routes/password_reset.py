@@ -1,5 +1,5 @@
 from topsheet.extensions import limiter
-from topsheet.routes.authorization import limit_password_attempts
+from topsheet.routes.authorization import limit_costly_requests
 from topsheet.routes.blueprint import Arguments, Blueprint
 from topsheet.schemas.auth import SessionSchema
 from topsheet.schemas.password_reset import (
@@ -29,7 +29,7 @@ def request_password_reset(body: Arguments) -> None:
 
 
 @blueprint.post("/confirm")
-@limit_password_attempts
+@limit_costly_requests
 @blueprint.arguments(PasswordResetConfirmationSchema)
 @blueprint.response(200, SessionSchema)
 def confirm_password_reset(body: Arguments) -> SessionTokens:
