@@ -93,6 +93,7 @@ def _apply_changes(
 
     writable_bed_ids = _load_writable_bed_ids(author, stamp, changes)
     outcomes = []
+    changed_beds = []
     for change in changes:
         bed = beds[change.bed_id]
         if bed.archived_at or bed.id not in writable_bed_ids:
@@ -105,12 +106,13 @@ def _apply_changes(
             outcome = WriteOutcome.APPLIED
             apply_change(bed, change, author.id, stamp.occurred_at)
             write.record_bed_change(bed)
+            changed_beds.append(bed)
         outcomes.append(BedOutcome(bed.id, outcome))
 
-    update_records(write.changed_beds, (*WRITTEN_COLUMNS, "revision"))
+    update_records(changed_beds, (*WRITTEN_COLUMNS, "revision"))
     _log_changes(write, author, stamp, changes, outcomes)
-    if write.changed_beds:
-        update_room_cleaned_entries(write, author, {bed.room_id for bed in write.changed_beds})
+    if changed_beds:
+        update_room_cleaned_entries(write, author, {bed.room_id for bed in changed_beds})
     return outcomes
 
 
