@@ -43,8 +43,6 @@ class RoutedEvent(NamedTuple):
 
 
 def route_events(write: HostelWrite) -> list[RoutedEvent]:
-    if not write.changed_beds and not write.events:
-        return []
     listeners = _load_listeners(write)
     return [
         *_route_bed_updates(write, listeners),

@@ -39,9 +39,10 @@ def begin_write(hostel_id: UUID) -> Iterator[HostelWrite]:
         if write.now >= hostel.next_reset_at:
             reset_day(write)
         yield write
+        events: list[RoutedEvent] = []
         if write.changed_beds or write.events:
             hostel.revision = write.revision
-        events = route_events(write)
+            events = route_events(write)
         db.session.commit()
     except BaseException:
         db.session.rollback()
