@@ -1,6 +1,5 @@
 import email as email_parser
 import logging
-import socket
 from dataclasses import replace
 from datetime import timedelta
 from email import policy
@@ -10,6 +9,7 @@ from aiosmtpd.controller import Controller
 from flask import Flask
 from kombu.exceptions import OperationalError as BrokerError
 
+from dev.harness.process import find_free_port
 from tests.support.client import Client, get_error
 from tests.support.concurrency import run_concurrently
 from tests.support.database import load_rows, record_queries
@@ -44,8 +44,7 @@ def smtp_inbox(app, config, monkeypatch):
             messages.append(email_parser.message_from_bytes(envelope.content, policy=policy.SMTP))
             return "250 OK"
 
-    with socket.create_server(("127.0.0.1", 0)) as probe:
-        port = probe.getsockname()[1]
+    port = find_free_port()
     mail_app = Flask(__name__)
     smtp_url = config.smtp_url.set(drivername="smtp", host="127.0.0.1", port=port)
     init_mail(mail_app, replace(config, smtp_url=smtp_url), mailer=None)
